@@ -1,0 +1,26 @@
+import { sumBy } from 'es-toolkit';
+
+import type { CapSpec } from '@/types/catalog';
+import type { Cap, CapDraft, KeycapSet, SetDraft } from '@/types/keycapSet';
+
+export function countCaps(caps: readonly CapSpec[]): number {
+  return sumBy(caps, (cap) => cap.count);
+}
+
+/** A cap's id derives from `setId` and its index, so ids are not stored. */
+export function assignCapIds(setId: string, drafts: readonly CapDraft[]): Cap[] {
+  return drafts.map(({ row, widthU, shape, legend, count, kitType }, index) => ({
+    id: `${setId}:${index}`,
+    setId,
+    row,
+    widthU,
+    shape,
+    legend,
+    count,
+    kitType,
+  }));
+}
+
+export function createKeycapSet(id: string, draft: SetDraft, createdAt = ''): KeycapSet {
+  return { ...draft, id, enabled: true, createdAt, caps: assignCapIds(id, draft.caps) };
+}
