@@ -23,9 +23,11 @@ export type Standard = (typeof STANDARDS)[number];
 export const BOTTOM_ROWS = ['CLASSIC', 'TSANGAN', 'BLOCKER', 'SPLIT'] as const;
 export type BottomRow = (typeof BOTTOM_ROWS)[number];
 
+/** Stored by index: append only. */
 export const SHAPES = ['STANDARD', 'ISO_ENTER', 'TALL', 'BAR'] as const;
 export type Shape = (typeof SHAPES)[number];
 
+/** Stored by index: append only. */
 export const KIT_TYPES = [
   'BASE',
   'MODIFIERS',

@@ -13,3 +13,5 @@ export const KEY_STEP_U = 0.25;
 
 export const DEFAULT_SLACK_MM = 0.5;
 export const MAX_SLACK_TENTHS = 20;
+
+export const MAX_PHOTO_SIDE_PX = 4096;

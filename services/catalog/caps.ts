@@ -8,9 +8,13 @@ export function countCaps(caps: readonly CapSpec[]): number {
 }
 
 /** A cap's id derives from `setId` and its index, so ids are not stored. */
+export function formatCapId(setId: string, index: number): string {
+  return `${setId}:${index}`;
+}
+
 export function assignCapIds(setId: string, drafts: readonly CapDraft[]): Cap[] {
   return drafts.map(({ row, widthU, shape, legend, count, kitType }, index) => ({
-    id: `${setId}:${index}`,
+    id: formatCapId(setId, index),
     setId,
     row,
     widthU,

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { listBottomRows } from '@/services/layout/presets';
+import {
+  BOTTOM_ROWS,
+  KIT_TYPES,
+  LAYOUTS,
+  PROFILES,
+  ROWS,
+  SHAPES,
+  STANDARDS,
+  STEMS,
+} from '@/types/catalog';
+import { PALETTE_ROLES } from '@/types/keycapSet';
+import {
+  CAP_WIDTHS_U,
+  MAX_CAP_COUNT,
+  MAX_CAP_LINE_COUNT,
+  MAX_KEY_COUNT,
+  MAX_SLACK_TENTHS,
+} from '@/types/limits';
+
+export const FORMAT_VERSION = 1;
+
+export const STORAGE_KEYS = ['keyboards', 'sets', 'caps', 'pullProgress', 'shopOrders'] as const;
+export type StorageKey = (typeof STORAGE_KEYS)[number];
+
+/** The `kitIndex` of a cap that belongs to no kit. */
+export const NO_KIT_INDEX = -1;
+
+const idSchema = z.string().min(1);
+const rowSchema = z.literal(ROWS);
+const shapeIndexSchema = z.literal([...SHAPES.keys()]);
+
+/** [row, x, y, widthU, shapeIndex, label] */
+const positionTupleSchema = z.tuple([
+  rowSchema,
+  z.number().nonnegative(),
+  z.number().nonnegative(),
+  z.number().positive(),
+  shapeIndexSchema,
+  z.string(),
+]);
+
+/** [row, widthU, shapeIndex, legend, count, kitIndex] */
+const capTupleSchema = z.tuple([
+  rowSchema,
+  z.literal(CAP_WIDTHS_U),
+  shapeIndexSchema,
+  z.string(),
+  z.int().min(1).max(MAX_CAP_COUNT),
+  z.literal([NO_KIT_INDEX, ...KIT_TYPES.keys()]),
+]);
+
+export const keyboardRecordSchema = z
+  .object({
+    id: idSchema,
+    name: z.string().min(1),
+    layout: z.enum(LAYOUTS),
+    standard: z.enum(STANDARDS),
+    bottomRow: z.enum(BOTTOM_ROWS),
+    stem: z.enum(STEMS),
+    profile: z.enum(PROFILES),
+    slackMm: z
+      .number()
+      .min(0)
+      .max(MAX_SLACK_TENTHS / 10),
+    createdAt: z.string(),
+    positions: z.array(positionTupleSchema).min(1).max(MAX_KEY_COUNT).optional(),
+  })
+  .refine(({ layout, bottomRow }) => listBottomRows(layout).includes(bottomRow));
+
+export const setRecordSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1),
+  profile: z.enum(PROFILES),
+  stem: z.enum(STEMS),
+  enabled: z.boolean(),
+  palette: z
+    .array(z.string().regex(/^#[0-9A-F]{6}$/i))
+    .refine(({ length }) => length === 0 || length === PALETTE_ROLES.length),
+  createdAt: z.string(),
+  capsRevision: z.int(),
+});
+
+export const capGroupRecordSchema = z.object({
+  setId: idSchema,
+  revision: z.int(),
+  caps: z.array(capTupleSchema).max(MAX_CAP_LINE_COUNT),
+});
+
+export const pullProgressRecordSchema = z.object({
+  keyboardId: idSchema,
+  fingerprint: z.string(),
+  doneStepIndexes: z.array(z.int().nonnegative()),
+});
+
+export const shopOrderRecordSchema = z.object({
+  index: z.int().positive(),
+  state: z.literal('DONE'),
+});
+
+export type KeyboardRecord = z.infer<typeof keyboardRecordSchema>;
+export type SetRecord = z.infer<typeof setRecordSchema>;
+export type CapGroupRecord = z.infer<typeof capGroupRecordSchema>;
