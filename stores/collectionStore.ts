@@ -108,7 +108,6 @@ export function createCollectionStore(
 
       moveSet(fromIndex, toIndex) {
         const sets = [...getState().sets];
-        if (toIndex < 0 || toIndex >= sets.length) return;
         sets.splice(toIndex, 0, ...sets.splice(fromIndex, 1));
         setState({ sets });
       },

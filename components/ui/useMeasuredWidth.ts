@@ -1,0 +1,12 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** Returns a view's width, 0 until it is measured, and the `onLayout` handler that measures it. */
+export function useMeasuredWidth(): [number, (event: LayoutChangeEvent) => void] {
+  const [width, setWidth] = useState(0);
+  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A hidden screen can report 0. Keeping the last width avoids a redraw when it returns.
+    if (layout.width > 0) setWidth(layout.width);
+  }, []);
+  return [width, handleLayout];
+}
