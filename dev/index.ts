@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { loadSkia } from './loadSkia';
+import { createScenarioDevice } from './scenarios';
+
+async function startApp(): Promise<void> {
+  const scenarioName = new URLSearchParams(location.search).get('scenario');
+  const [device] = await Promise.all([createScenarioDevice(scenarioName), loadSkia()]);
+  // The app's modules read Skia as they are evaluated, so they load after CanvasKit.
+  const { createRootComponent } = await import('../createRootComponent');
+  registerRootComponent(createRootComponent(device));
+}
+
+void startApp();
