@@ -1,11 +1,12 @@
 import { sumBy } from 'es-toolkit';
 
+import { memoizeWeak } from '@/services/memoizeWeak';
 import type { CapSpec } from '@/types/catalog';
 import type { Cap, CapDraft, KeycapSet, SetDraft } from '@/types/keycapSet';
 
-export function countCaps(caps: readonly CapSpec[]): number {
-  return sumBy(caps, (cap) => cap.count);
-}
+export const countCaps = memoizeWeak((caps: readonly CapSpec[]): number =>
+  sumBy(caps, (cap) => cap.count),
+);
 
 /** A cap's id derives from `setId` and its index, so ids are not stored. */
 export function formatCapId(setId: string, index: number): string {

@@ -1,0 +1,39 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { LivePlate } from '@/components/plate/LivePlate';
+import { Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { getPositions } from '@/services/layout/positions';
+import { buildPlateDrawing } from '@/services/plate/plateDrawing';
+import { createCapKey } from '@/services/plate/plateKeys';
+import { formatCount, joinDetails } from '@/services/text/format';
+import type { KeyboardDraft } from '@/types/keyboard';
+
+interface DraftPlateProps {
+  draft: KeyboardDraft;
+  action?: ReactNode;
+}
+
+export function DraftPlate({ draft, action }: DraftPlateProps): ReactElement {
+  const drawing = useMemo(
+    () =>
+      buildPlateDrawing(
+        getPositions(draft).map((position) => createCapKey(position, draft.profile)),
+      ),
+    [draft],
+  );
+  const summary = joinDetails([
+    formatCount(drawing.keys.length, 'key'),
+    draft.positions && 'Adjusted',
+  ]);
+  return (
+    <LivePlate hasFixedHeight drawing={drawing} label={`Plate preview, ${summary}`}>
+      <Row wrap justify="space-between">
+        <Text variant="mono" color="mutedText">
+          {summary}
+        </Text>
+        {action}
+      </Row>
+    </LivePlate>
+  );
+}

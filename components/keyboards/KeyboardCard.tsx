@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { memo, useMemo, type ReactElement } from 'react';
+
+import { ProfileBadge } from '@/components/catalog/ProfileBadge';
+import { PlateImage } from '@/components/plate/PlateImage';
+import { createStyleHook } from '@/components/theme/theme';
+import { getCardStyle } from '@/components/ui/Card';
+import { listStyles } from '@/components/ui/CardList';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { StatusTag } from '@/components/ui/StatusTag';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { countResults } from '@/services/fit/fitCounts';
+import { buildPlateDrawing } from '@/services/plate/plateDrawing';
+import { createResultKey } from '@/services/plate/plateKeys';
+import { formatFitStatus, getOverallState } from '@/services/text/fitText';
+import { formatLayout, formatProfileAndStem } from '@/services/text/keyText';
+import { getFit } from '@/stores/fitCache';
+import type { Keyboard } from '@/types/keyboard';
+import type { KeycapSet } from '@/types/keycapSet';
+
+interface KeyboardCardProps {
+  keyboard: Keyboard;
+  sets: readonly KeycapSet[];
+}
+
+export const KeyboardCard = memo(function KeyboardCard({
+  keyboard,
+  sets,
+}: KeyboardCardProps): ReactElement {
+  const styles = useStyles();
+  const { results } = getFit(keyboard, sets);
+  const drawing = useMemo(
+    () => buildPlateDrawing(results.map((result) => createResultKey(result))),
+    [results],
+  );
+  const counts = countResults(results);
+  const status = formatFitStatus(counts);
+  return (
+    <Touchable
+      label={`${keyboard.name}, ${status}`}
+      accessibilityHint={`${formatLayout(keyboard)}, ${formatProfileAndStem(keyboard)}`}
+      onPress={() => router.navigate(`/keyboard/${keyboard.id}`)}
+      style={[styles.card, listStyles.item]}
+    >
+      <Row gap={10} align="flex-end">
+        <Column fill>
+          <Text variant="heading">{keyboard.name}</Text>
+          <Text variant="mono" color="mutedText">
+            {formatLayout(keyboard)}
+          </Text>
+        </Column>
+        <Column gap={3} style={styles.badge}>
+          <ProfileBadge profile={keyboard.profile} />
+          <Text variant="mono" color="mutedText" align="center">
+            {formatProfileAndStem(keyboard)}
+          </Text>
+        </Column>
+      </Row>
+      <PlateImage drawing={drawing} subject={keyboard.id} />
+      <Row justify="space-between">
+        <StatusTag text={status} state={getOverallState(counts)} />
+        <Icon name="chevron-right" color="mutedText" />
+      </Row>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyleHook((theme) => ({ card: getCardStyle(theme), badge: { width: 90 } }));

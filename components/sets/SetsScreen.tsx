@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { CapTrayIllustration } from '@/components/plate/illustrations';
+import { SetListControls } from '@/components/toggle/SetListControls';
+import { useSetFilter } from '@/components/toggle/useSetFilter';
+import { useSetSwitching } from '@/components/toggle/useSetSwitching';
+import { Button } from '@/components/ui/Button';
+import { listStyles } from '@/components/ui/CardList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { joinDetails } from '@/services/text/format';
+import { useCollection, useCollectionActions } from '@/stores/collectionContext';
+import type { KeycapSet } from '@/types/keycapSet';
+
+import { OwnedSetCard } from './OwnedSetCard';
+
+function openNewSet(): void {
+  router.navigate('/set/new');
+}
+
+export function SetsScreen(): ReactElement {
+  const { moveSet } = useCollectionActions();
+  const keyboards = useCollection((collection) => collection.keyboards);
+  const sets = useCollection((collection) => collection.sets);
+  const { switchSets, snackbar } = useSetSwitching();
+  const filtering = useSetFilter();
+  const { filterSets } = filtering;
+  const visibleSets = useMemo(() => filterSets(sets), [filterSets, sets]);
+  const canReorder = sets.length > 1 && visibleSets.length === sets.length;
+
+  const renderCard = useCallback(
+    ({ item }: { item: KeycapSet }) => (
+      <OwnedSetCard
+        setId={item.id}
+        sets={sets}
+        keyboards={keyboards}
+        canReorder={canReorder}
+        onSwitch={switchSets}
+      />
+    ),
+    [sets, keyboards, canReorder, switchSets],
+  );
+
+  if (sets.length === 0) {
+    return (
+      <Screen isInTabs header={<TabHeader title="Sets" subtitle="The keycaps you own" />}>
+        <EmptyState
+          picture={<CapTrayIllustration />}
+          title="Add your first set"
+          message="Tick the kits that came in the box, and Capwright fills in the caps."
+        >
+          <Button title="Add set" icon="plus" onPress={openNewSet} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const enabledCount = sets.filter((set) => set.enabled).length;
+  const header = (
+    <TabHeader
+      title="Sets"
+      subtitle={joinDetails([
+        `${enabledCount} of ${sets.length} on`,
+        sets.length > 1 && 'ties go to the higher set',
+      ])}
+    >
+      <Button isIconOnly title="Add set" icon="plus" onPress={openNewSet} />
+    </TabHeader>
+  );
+  return (
+    <Screen isInTabs header={header}>
+      <ReorderableList
+        data={visibleSets}
+        keyExtractor={({ id }) => id}
+        renderItem={renderCard}
+        onReorder={({ from, to }) => moveSet(from, to)}
+        ListHeaderComponent={<SetListControls sets={sets} onSwitch={switchSets} {...filtering} />}
+        contentContainerStyle={listStyles.content}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {snackbar}
+    </Screen>
+  );
+}
