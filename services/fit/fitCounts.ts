@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, uniq } from 'es-toolkit';
 
 import { memoizeWeak } from '@/services/memoizeWeak';
 import type { AssignedResult, Fit, FitCounts, FitResult } from '@/types/fit';
@@ -28,6 +28,12 @@ export function listNeighbours(results: readonly FitResult[]): AssignedResult[] 
 
 export function listMissingPositions(results: readonly FitResult[]): Position[] {
   return results.filter((result) => result.state === 'MISSING').map((result) => result.position);
+}
+
+/** MISSING keys, then neighbours, then exact stand-ins, each in reading order. */
+export function listProblemResults(results: readonly FitResult[]): FitResult[] {
+  const missingResults = results.filter((result) => result.state === 'MISSING');
+  return uniq([...missingResults, ...listNeighbours(results), ...listStandIns(results)]);
 }
 
 type CountsById = Partial<Record<string, number>>;

@@ -32,7 +32,7 @@ export function evaluateEnablingSet(fit: Fit, set: KeycapSet): EnableSetFix {
 }
 
 /** The disabled sets that would fill MISSING keys, the most effective first. */
-export function* findEnableSetFixes(fit: Fit): Task<EnableSetFix[]> {
+function* findEnableSetFixes(fit: Fit): Task<EnableSetFix[]> {
   const fixes: EnableSetFix[] = [];
   for (const set of fit.sets) {
     if (set.enabled || set.stem !== fit.keyboard.stem) continue;
@@ -65,5 +65,6 @@ function* findRaiseSlackFixes(fit: Fit): Task<RaiseSlackFix[]> {
 }
 
 export function* findFreeFixes(fit: Fit): Task<FreeFix[]> {
+  if (countResults(fit.results).MISSING === 0) return [];
   return [...(yield* findEnableSetFixes(fit)), ...(yield* findRaiseSlackFixes(fit))];
 }

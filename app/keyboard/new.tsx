@@ -1,0 +1,1 @@
+export { KeyboardEditorScreen as default } from '@/components/keyboards/KeyboardEditorScreen';

@@ -1,0 +1,135 @@
+import { sumBy } from 'es-toolkit';
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { SetListControls } from '@/components/toggle/SetListControls';
+import { useSetFilter } from '@/components/toggle/useSetFilter';
+import type { SwitchSets } from '@/components/toggle/useSetSwitching';
+import { CardList, listStyles } from '@/components/ui/CardList';
+import { Column } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { listProblemResults } from '@/services/fit/fitCounts';
+import { countSpareCaps, listSetsWithSpares } from '@/services/fit/spares';
+import { useFreeFixes } from '@/stores/useFreeFixes';
+import type { Fit, FitResult } from '@/types/fit';
+import type { KeycapSet } from '@/types/keycapSet';
+
+import { AddSetPrompt } from './AddSetPrompt';
+import { FitSetCard } from './FitSetCard';
+import { ProblemKeyRow } from './ProblemKeyRow';
+import { SlackSlider } from './SlackSlider';
+import { SparesCard } from './SparesCard';
+import type { SetFocus } from './useFitPreview';
+import { useUsefulOrder } from './useUsefulOrder';
+
+type Tab = 'SETS' | 'KEYS' | 'SPARES';
+
+const EMPTY_MESSAGES = {
+  KEYS: 'No problem keys: every key has an exact cap. Tap one on the plate to see its cap.',
+  SPARES: 'No spares. Caps left over from the sets that are on are listed here.',
+};
+
+interface FitDetailsProps {
+  storedFit: Fit;
+  shownFit: Fit;
+  banner: ReactNode;
+  focus: SetFocus | null;
+  onFocus(focus: SetFocus | null): void;
+  onSwitch: SwitchSets;
+  onPreviewSlack(slackMm: number): void;
+  onCommitSlack(slackMm: number): void;
+  onSelectPosition(positionId: string): void;
+}
+
+/** Everything that scrolls below the plate: the slider, and a tab of sets, keys or spares. */
+export const FitDetails = memo(function FitDetails({
+  storedFit,
+  shownFit,
+  banner,
+  focus,
+  onFocus,
+  onSwitch,
+  onPreviewSlack,
+  onCommitSlack,
+  onSelectPosition,
+}: FitDetailsProps): ReactElement {
+  const { keyboard, sets } = storedFit;
+  const [tab, setTab] = useState<Tab>('SETS');
+  const filtering = useSetFilter();
+  const freeFixes = useFreeFixes(tab === 'KEYS' ? shownFit : storedFit);
+  const orderedSets = useUsefulOrder(storedFit, freeFixes, tab + filtering.filter.state);
+  const problemResults = useMemo(() => listProblemResults(shownFit.results), [shownFit]);
+  const spareSets = useMemo(() => listSetsWithSpares(shownFit), [shownFit]);
+  const items: (KeycapSet | FitResult)[] = {
+    SETS: filtering.filterSets(orderedSets),
+    KEYS: problemResults,
+    SPARES: spareSets,
+  }[tab];
+
+  const switchSets = useCallback<SwitchSets>(
+    (ids, enabled) => {
+      onFocus(null);
+      onSwitch(ids, enabled);
+    },
+    [onFocus, onSwitch],
+  );
+
+  function renderItem({ item }: { item: KeycapSet | FitResult }): ReactElement {
+    if ('position' in item)
+      return (
+        <ProblemKeyRow
+          fit={shownFit}
+          result={item}
+          freeFixes={freeFixes}
+          onPress={onSelectPosition}
+        />
+      );
+    if (tab === 'SPARES') return <SparesCard fit={shownFit} set={item} />;
+    return (
+      <FitSetCard
+        set={item}
+        sets={sets}
+        keyboard={keyboard}
+        focusMode={focus?.setId === item.id ? focus.mode : null}
+        onFocus={onFocus}
+        onSwitch={switchSets}
+      />
+    );
+  }
+
+  const segments = [
+    { value: 'SETS', title: 'Sets', count: sets.length },
+    { value: 'KEYS', title: 'Problems', count: problemResults.length },
+    {
+      value: 'SPARES',
+      title: 'Spares',
+      count: sumBy(spareSets, (set) => countSpareCaps(shownFit, set)),
+    },
+  ] as const;
+  const hasSetControls = tab === 'SETS' && sets.length > 0;
+  const header = (
+    <>
+      {banner}
+      <Column gap={10} style={!hasSetControls && listStyles.item}>
+        <SlackSlider keyboardId={keyboard.id} onPreview={onPreviewSlack} onCommit={onCommitSlack} />
+        <SegmentedControl label="Details" segments={segments} value={tab} onChange={setTab} />
+        {tab !== 'SETS' && items.length === 0 && <Notice message={EMPTY_MESSAGES[tab]} />}
+      </Column>
+      {hasSetControls && <SetListControls sets={sets} onSwitch={switchSets} {...filtering} />}
+    </>
+  );
+  return (
+    <CardList
+      data={items}
+      keyExtractor={(item) => tab + ('position' in item ? item.positionId : item.id)}
+      getItemType={() => tab}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <Column gap={10}>
+          {tab === 'SETS' && <AddSetPrompt keyboard={keyboard} hasSets={sets.length > 0} />}
+        </Column>
+      }
+    />
+  );
+});

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { PROFILE_NAMES } from '@/services/text/names';
+import { useOfferedActions } from '@/stores/collectionContext';
+import type { Keyboard } from '@/types/keyboard';
+import type { KeycapSet } from '@/types/keycapSet';
+
+/** Below this width, in points at the default text size, three buttons fit only without icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
+interface FitFooterProps {
+  keyboard: Keyboard;
+  primaryAction?: ReactNode;
+}
+
+export function FitFooter({ keyboard, primaryAction }: FitFooterProps): ReactElement {
+  const { openAdvisor, openPullRun, openExport } = useOfferedActions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const destinations = [
+    { title: 'Advisor', icon: 'package', open: openAdvisor },
+    { title: 'Pull run', icon: 'check-square', open: openPullRun },
+    { title: 'Export', icon: 'share', open: openExport },
+  ] as const;
+  return (
+    <Row wrap gap={8}>
+      {destinations.map(
+        ({ title, icon, open }, index) =>
+          open && (
+            <Button
+              key={title}
+              grow
+              title={title}
+              icon={hasIcons ? icon : undefined}
+              variant={index === 0 && !primaryAction ? 'primary' : 'secondary'}
+              onPress={() => open(keyboard)}
+            />
+          ),
+      )}
+      {primaryAction}
+    </Row>
+  );
+}
+
+interface SoloFooterProps {
+  set: KeycapSet;
+  keyboard: Keyboard;
+  onExit(): void;
+}
+
+export function SoloFooter({ set, keyboard, onExit }: SoloFooterProps): ReactElement {
+  const profileSuffix =
+    set.profile === keyboard.profile ? '' : `, as ${PROFILE_NAMES[set.profile]}`;
+  const title = `Trying ${set.name} alone${profileSuffix}`;
+  useAnnouncement(title);
+  return (
+    <Row gap={12}>
+      <Column fill>
+        <Text variant="label" color="accent">
+          {title}
+        </Text>
+        <Text variant="caption" color="mutedText">
+          A preview: your switches are unchanged.
+        </Text>
+      </Column>
+      <Button title="Done" onPress={onExit} />
+    </Row>
+  );
+}

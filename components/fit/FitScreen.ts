@@ -1,0 +1,4 @@
+import { FitView } from './FitView';
+import { withKeyboardFit } from './withKeyboardFit';
+
+export const FitScreen = withKeyboardFit(FitView);

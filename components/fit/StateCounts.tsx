@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { KeyImage } from '@/components/plate/KeyImage';
+import { STATE_COLOR_NAMES } from '@/components/theme/theme';
+import { Row } from '@/components/ui/Flex';
+import { MAX_BAR_FONT_SCALE } from '@/components/ui/Header';
+import { Text } from '@/components/ui/Text';
+import { createUnitKey, SAMPLE_APPEARANCES } from '@/services/plate/plateKeys';
+import { STATE_NAMES } from '@/services/text/fitText';
+import { FIT_STATES, type FitCounts } from '@/types/fit';
+
+export function StateCounts({ counts }: { counts: FitCounts }): ReactElement {
+  return (
+    <Row wrap style={styles.counts}>
+      {FIT_STATES.map((state) => (
+        <Row key={state} gap={5}>
+          <KeyImage plateKey={createUnitKey(SAMPLE_APPEARANCES[state])} height={20} />
+          <Text
+            variant="label"
+            color={counts[state] > 0 ? STATE_COLOR_NAMES[state] : 'mutedText'}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {`${counts[state]} ${STATE_NAMES[state]}`}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ counts: { columnGap: 14 } });

@@ -1,0 +1,130 @@
+import { SAMPLE_COLLECTION } from '@/dev/sampleCollection';
+
+import { buildKeyboard, buildSet, KITS_104 } from '../../support/builders';
+import {
+  fillField,
+  getByRole,
+  getText,
+  openApp,
+  pressButton,
+  selectRadio,
+  selectTab,
+  tapKey,
+  toggleSwitch,
+} from './actions';
+
+const [COMMUTER] = SAMPLE_COLLECTION.keyboards;
+const LONG_NAME = 'Mémé’s Wonderfully Overlong Écritoire 65';
+const LONG_NAMES_COLLECTION = {
+  keyboards: [
+    buildKeyboard({
+      name: LONG_NAME,
+      layout: '65',
+      bottomRow: 'SPLIT',
+      profile: 'LOW_PROFILE',
+      stem: 'TOPRE',
+    }),
+  ],
+  sets: [
+    buildSet(LONG_NAME, [...KITS_104, 'FORTIES', 'SPLIT_SPACE'], {
+      id: 'long',
+      profile: 'LOW_PROFILE',
+      stem: 'TOPRE',
+    }),
+    buildSet('W'.repeat(40), KITS_104, { stem: 'TOPRE' }),
+  ],
+};
+
+const visitPath = (path) => (page) => page.goto(path);
+const visitSample = (path) => visitPath(`${path}?scenario=sample`);
+const visitWith = (path, collection) => (page) => openApp(page, path, collection);
+const clickButton = (name) => (page) => pressButton(page, name);
+const clickTab = (name) => (page) => selectTab(page, name);
+const clickSwitch = (name) => (page) => toggleSwitch(page, name);
+const typeText = (name, text) => (page) => fillField(page, name, text);
+const scrollToText = (text) => (page) =>
+  getText(page, text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+
+/** Every screen and state, as the steps that reach it. Used for axe checks and screenshots. */
+export const SCREEN_STATES = {
+  'home-empty': [visitPath('/')],
+  home: [visitSample('/')],
+  'home-long-names': [visitWith('/', LONG_NAMES_COLLECTION)],
+  'keyboard-editor': [visitPath('/keyboard/new')],
+  'keyboard-editor-split': [
+    visitPath('/keyboard/new'),
+    (page) => selectRadio(page, 'Split'),
+    scrollToText('Bottom row'),
+  ],
+  'keyboard-editor-profile': [visitSample('/keyboard/office/edit'), scrollToText('Stem')],
+  'keyboard-editor-limit': [
+    visitPath('/keyboard/new?scenario=largest'),
+    typeText('Name', 'board 1'),
+  ],
+  'keyboard-editor-delete': [visitSample('/keyboard/desk/edit'), clickButton('Delete keyboard')],
+  'sets-empty': [visitPath('/sets')],
+  sets: [visitSample('/sets')],
+  'sets-largest': [
+    visitPath('/sets?scenario=largest'),
+    clickSwitch('Slate 1'),
+    clickButton('Reorder Fern 2'),
+  ],
+  'sets-long-names': [visitWith('/sets', LONG_NAMES_COLLECTION)],
+  'set-editor': [visitSample('/set/new')],
+  'set-editor-kits': [visitSample('/set/olive'), scrollToText('Kits')],
+  'set-editor-caps': [visitSample('/set/olive'), scrollToText('Caps')],
+  'set-editor-cap-sheet': [visitSample('/set/olive'), clickButton('Tab, 1.5U, top row')],
+  fit: [visitSample('/keyboard/commuter')],
+  'fit-toggled': [visitSample('/keyboard/commuter'), clickSwitch('Signal mods')],
+  'fit-no-sets': [visitWith('/keyboard/board', { keyboards: [buildKeyboard()] })],
+  'fit-all-off': [visitSample('/keyboard/desk'), clickButton('All off')],
+  'fit-problems': [visitSample('/keyboard/commuter'), clickTab(/^Problems/)],
+  'fit-spares': [visitSample('/keyboard/desk'), clickTab(/^Spares/)],
+  'fit-key-neighbour': [
+    visitSample('/keyboard/commuter'),
+    (page) => tapKey(page, COMMUTER, 'PgDn'),
+  ],
+  'fit-key-missing': [visitSample('/keyboard/commuter'), (page) => tapKey(page, COMMUTER, 'Space')],
+  'fit-zoomed': [visitSample('/keyboard/office'), clickButton('Zoom in')],
+  'fit-alone': [visitSample('/keyboard/ledger'), clickButton('Try alone: Olive')],
+  'fit-highlight': [
+    visitSample('/keyboard/commuter'),
+    clickSwitch('Signal mods'),
+    clickButton('Show caps of Signal mods'),
+  ],
+  'fit-colours': [
+    visitSample('/keyboard/commuter'),
+    clickSwitch('Signal mods'),
+    clickTab('Colours'),
+  ],
+  'fit-largest': [visitPath('/keyboard/board-1?scenario=largest')],
+  'fit-long-names': [visitWith('/keyboard/board', LONG_NAMES_COLLECTION)],
+  'error-not-found': [visitPath('/keyboard/deleted')],
+  'error-load': [visitPath('/?scenario=storage-failing')],
+  'error-not-saved': [
+    visitPath('/sets?scenario=storage-failing'),
+    clickButton('Retry'),
+    clickSwitch('Olive'),
+  ],
+};
+
+/** Runs `steps`, then waits until background results have stopped changing the page. */
+export async function enterScreenState(page, steps) {
+  for (const step of steps) {
+    await step(page);
+    await page.getByRole('heading').first().waitFor();
+    await waitUntilStable(page);
+  }
+}
+
+async function waitUntilStable(page) {
+  let previousHtml;
+  let html = await page.content();
+  while (html !== previousHtml) {
+    await page.waitForTimeout(300);
+    previousHtml = html;
+    html = await page.content();
+  }
+}
