@@ -1,7 +1,5 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-
 import { loadSkia } from './loadSkia';
 import { createScenarioDevice } from './scenarios';
 
@@ -9,8 +7,8 @@ async function startApp(): Promise<void> {
   const scenarioName = new URLSearchParams(location.search).get('scenario');
   const [device] = await Promise.all([createScenarioDevice(scenarioName), loadSkia()]);
   // The app's modules read Skia as they are evaluated, so they load after CanvasKit.
-  const { createRootComponent } = await import('../createRootComponent');
-  registerRootComponent(createRootComponent(device));
+  const { registerApp } = await import('./registerApp');
+  registerApp(device);
 }
 
 void startApp();

@@ -7,6 +7,7 @@ import { buildPlateDrawing, measureBounds } from '@/services/plate/plateDrawing'
 import { createCapKey, type LabelledKey } from '@/services/plate/plateKeys';
 import { layOutTray } from '@/services/plate/trayLayout';
 import type { KitType } from '@/types/catalog';
+import { KEY_STEP_U } from '@/types/limits';
 import type { PlateDrawing } from '@/types/plate';
 
 const TRAY_ASPECT_RATIO = 2.4;
@@ -21,8 +22,8 @@ function measureScale(keys: LabelledKey[]): number {
 const getKitDrawing = memoize((kitType: KitType): PlateDrawing => {
   const caps = getKit(kitType).caps.flatMap((cap) => range(cap.count).map(() => cap));
   const minWidthU = Math.max(2, ...caps.map((cap) => cap.widthU));
-  const layouts = range(minWidthU, MAX_TRAY_WIDTH_U, 0.25).map((widthU) =>
-    layOutTray(caps, widthU),
+  const layouts = range(minWidthU / KEY_STEP_U, MAX_TRAY_WIDTH_U / KEY_STEP_U).map((stepCount) =>
+    layOutTray(caps, stepCount * KEY_STEP_U),
   );
   const keys = maxBy(layouts, measureScale) ?? [];
   return buildPlateDrawing(keys.map((key) => createCapKey(key, 'CHERRY')));

@@ -21,10 +21,10 @@ function highlightChangedKeys(previous: PlateDrawing, current: PlateDrawing): Pl
 
 /** Flashes the keys that differ from the previous `drawing`. The fade runs on the UI thread. */
 export function ChangedKeysOverlay({ drawing, ...canvasProps }: KeysCanvasProps): ReactElement {
-  const [history, setHistory] = useState({ previous: drawing, current: drawing });
-  if (history.current !== drawing) setHistory({ previous: history.current, current: drawing });
+  const [history, setHistory] = useState({ previous: drawing, latest: drawing });
+  if (history.latest !== drawing) setHistory({ previous: history.latest, latest: drawing });
   const changedDrawing = useMemo(
-    () => highlightChangedKeys(history.previous, history.current),
+    () => highlightChangedKeys(history.previous, history.latest),
     [history],
   );
 

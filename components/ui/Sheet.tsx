@@ -39,6 +39,7 @@ export function Sheet({ title, footer, children, onClose }: SheetProps): ReactEl
         style={[styles.container, { paddingTop: insets.top + 24 }]}
       >
         <View
+          tabIndex={-1}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
           onAccessibilityEscape={onClose}
         >
@@ -72,6 +73,8 @@ const useStyles = createStyleHook(({ colors, radius }) => ({
   },
   sheet: {
     zIndex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flexShrink: 1,
     width: '100%',
     maxWidth: 520,

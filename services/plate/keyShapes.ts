@@ -101,9 +101,9 @@ function buildMarkShapes(key: PlateKey, face: Rectangle): PlateShape[] {
   ];
 }
 
-function buildDotShapes(key: PlateKey): PlateShape[] {
+function buildDotShapes(face: Rectangle): PlateShape[] {
   const outline = {
-    rectangle: { x: key.widthU - 0.26, y: 0.02, width: 0.22, height: 0.22 },
+    rectangle: { x: face.x, y: face.y + face.height - 0.17, width: 0.22, height: 0.22 },
     radius: 0.11,
   };
   return [
@@ -128,7 +128,7 @@ export function buildKeyShapes(key: PlateKey): PlateShape[] {
     ...buildLegendShapes(key, face),
     ...buildMarkShapes(key, face),
     ...(key.isSelected ? [buildSelectionShape(key)] : []),
-    ...(key.hasDot ? buildDotShapes(key) : []),
+    ...(key.hasDot ? buildDotShapes(face) : []),
   ];
 }
 

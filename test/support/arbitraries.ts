@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createKitCaps } from '@/services/catalog/kits';
 import { KIT_TYPES, PROFILES } from '@/types/catalog';

@@ -57,17 +57,20 @@ export async function expectCounts(page, exactCount, neighbourCount, missingCoun
   await expectText(page, `${missingCount} missing`);
 }
 
-/** A point on the bare face of the first key with `label`, as fractions of the plate's size. */
-export function locateKey(keyboard, label) {
+/** A point on the bare face of each key, as fractions of the plate's size. */
+export function locateKeys(keyboard) {
   const positions = getPositions(keyboard);
   const { bounds } = buildPlateDrawing(positions);
-  const { x, y } = positions.find((position) => position.label === label);
-  return { x: (x + 0.3 - bounds.x) / bounds.width, y: (y + 0.66 - bounds.y) / bounds.height };
+  return positions.map(({ label, x, y }) => ({
+    label,
+    x: (x + 0.45 - bounds.x) / bounds.width,
+    y: (y + 0.7 - bounds.y) / bounds.height,
+  }));
 }
 
 export async function tapKey(page, keyboard, label) {
   const { width, height } = await getPlate(page).boundingBox();
-  const { x, y } = locateKey(keyboard, label);
+  const { x, y } = locateKeys(keyboard).find((key) => key.label === label);
   await getPlate(page).click({ position: { x: x * width, y: y * height } });
 }
 

@@ -84,6 +84,7 @@ export const SCREEN_STATES = {
   'fit-spares': [visitSample('/keyboard/desk'), clickTab(/^Spares/)],
   'fit-key-neighbour': [
     visitSample('/keyboard/commuter'),
+    clickSwitch('Milk tea'),
     (page) => tapKey(page, COMMUTER, 'PgDn'),
   ],
   'fit-key-missing': [visitSample('/keyboard/commuter'), (page) => tapKey(page, COMMUTER, 'Space')],

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { chromium } from '@playwright/test';
 
-import { startBuildServer } from '../browser/support/buildServer';
-import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from '../browser/support/chromium';
-import { enterScreenState, SCREEN_STATES } from '../browser/support/screenStates';
+import { startBuildServer } from '@/test/browser/support/buildServer';
+import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from '@/test/browser/support/chromium';
+import { enterScreenState, SCREEN_STATES } from '@/test/browser/support/screenStates';
 
 const { values: options } = parseArgs({
   options: {
