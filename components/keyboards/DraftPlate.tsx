@@ -4,6 +4,7 @@ import { LivePlate } from '@/components/plate/LivePlate';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { getPositions } from '@/services/layout/positions';
+import { BRAND_PALETTE } from '@/services/palette/capColors';
 import { buildPlateDrawing } from '@/services/plate/plateDrawing';
 import { createCapKey } from '@/services/plate/plateKeys';
 import { formatCount, joinDetails } from '@/services/text/format';
@@ -18,7 +19,7 @@ export function DraftPlate({ draft, action }: DraftPlateProps): ReactElement {
   const drawing = useMemo(
     () =>
       buildPlateDrawing(
-        getPositions(draft).map((position) => createCapKey(position, draft.profile)),
+        getPositions(draft).map((position) => createCapKey(position, draft.profile, BRAND_PALETTE)),
       ),
     [draft],
   );

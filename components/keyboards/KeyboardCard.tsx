@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ProfileBadge } from '@/components/catalog/ProfileBadge';
-import { PlateImage } from '@/components/plate/PlateImage';
+import { FitThumbnail } from '@/components/fit/FitThumbnail';
 import { createStyleHook } from '@/components/theme/theme';
 import { getCardStyle } from '@/components/ui/Card';
 import { listStyles } from '@/components/ui/CardList';
@@ -12,8 +12,6 @@ import { StatusTag } from '@/components/ui/StatusTag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { countResults } from '@/services/fit/fitCounts';
-import { buildPlateDrawing } from '@/services/plate/plateDrawing';
-import { createResultKey } from '@/services/plate/plateKeys';
 import { formatFitStatus, getOverallState } from '@/services/text/fitText';
 import { formatLayout, formatProfileAndStem } from '@/services/text/keyText';
 import { getFit } from '@/stores/fitCache';
@@ -30,12 +28,8 @@ export const KeyboardCard = memo(function KeyboardCard({
   sets,
 }: KeyboardCardProps): ReactElement {
   const styles = useStyles();
-  const { results } = getFit(keyboard, sets);
-  const drawing = useMemo(
-    () => buildPlateDrawing(results.map((result) => createResultKey(result))),
-    [results],
-  );
-  const counts = countResults(results);
+  const fit = getFit(keyboard, sets);
+  const counts = countResults(fit.results);
   const status = formatFitStatus(counts);
   return (
     <Touchable
@@ -58,7 +52,7 @@ export const KeyboardCard = memo(function KeyboardCard({
           </Text>
         </Column>
       </Row>
-      <PlateImage drawing={drawing} subject={keyboard.id} />
+      <FitThumbnail fit={fit} />
       <Row justify="space-between">
         <StatusTag text={status} state={getOverallState(counts)} />
         <Icon name="chevron-right" color="mutedText" />

@@ -83,7 +83,7 @@ function findKitForKey(fit: Fit, position: Position): KitType | undefined {
 
 export function describeKitRemedy(fit: Fit, position: Position): string {
   const kitType = findKitForKey(fit, position);
-  if (kitType) return `The ${KIT_NAMES[kitType]} kit has one`;
+  if (kitType) return `Comes in the ${KIT_NAMES[kitType]} kit`;
 
   const isSizeInKits = KITS.some(({ caps }) => caps.some((cap) => hasKeySize(cap, position)));
   const capKind =

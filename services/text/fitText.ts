@@ -1,7 +1,7 @@
 import type { AssignedResult, FitCounts, FitState, Verdict } from '@/types/fit';
 
 import { formatCount, formatMillimetres } from './format';
-import { formatLegend } from './keyText';
+import { formatKeyName, formatLegend } from './keyText';
 import { PROFILE_NAMES, ROW_NAMES } from './names';
 
 export const STATE_NAMES: Record<FitState, string> = {
@@ -54,7 +54,7 @@ export function formatStandIn({ cap, position }: AssignedResult): string {
 }
 
 export function formatHeightOffset(heightOffsetMm: number): string {
-  if (heightOffsetMm === 0) return 'level';
+  if (heightOffsetMm === 0) return 'of the same height';
   return `${formatMillimetres(Math.abs(heightOffsetMm))} ${heightOffsetMm > 0 ? 'taller' : 'lower'}`;
 }
 
@@ -67,4 +67,8 @@ export function listCapCaveats(result: AssignedResult): string[] {
       : []),
     ...(isStandIn ? [formatStandIn(result)] : []),
   ];
+}
+
+export function formatNeighbour({ position, cap, heightOffsetMm }: AssignedResult): string {
+  return `${formatKeyName(position)} takes a ${ROW_NAMES[cap.row]}-row cap, ${formatHeightOffset(heightOffsetMm)}`;
 }

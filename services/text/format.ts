@@ -15,6 +15,7 @@ export function joinWords(words: readonly string[], conjunction: 'and' | 'or' = 
   return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
 }
 
+/** For monospaced text only: the proportional Overpass gives the middle dot no width. */
 export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }

@@ -14,6 +14,14 @@ const ARROWS = new Map([
   ['up', '↑'],
   ['down', '↓'],
 ]);
+/** These legends would be read as the punctuation of the sentence around them. */
+const PUNCTUATION_NAMES = new Map([
+  ['`', 'Backtick'],
+  [',', 'Comma'],
+  ['.', 'Full stop'],
+  [';', 'Semicolon'],
+  ["'", 'Apostrophe'],
+]);
 const NUMPAD_LEGEND = /^Num(Lock|Enter|[\d/*+.-])$/;
 const SHAPE_SUFFIXES: Record<Shape, string> = {
   STANDARD: '',
@@ -22,14 +30,18 @@ const SHAPE_SUFFIXES: Record<Shape, string> = {
   BAR: ' bar',
 };
 
-/** A legend as it reads in a sentence: "Num 7", "←", "Blank". */
+function expandLegend(legend: string): string {
+  return ARROWS.get(getLegendKey(legend)) ?? legend.replace(NUMPAD_LEGEND, 'Num $1');
+}
+
+/** A legend as it reads in a sentence: "Num 7", "←", "Comma", "Blank". */
 export function formatLegend(legend: string): string {
-  return ARROWS.get(getLegendKey(legend)) ?? (legend.replace(NUMPAD_LEGEND, 'Num $1') || 'Blank');
+  return PUNCTUATION_NAMES.get(legend) ?? (expandLegend(legend) || 'Blank');
 }
 
 /** A legend as it is printed on a drawn cap. A space key is unprinted. */
 export function formatPrintedLegend(legend: string): string {
-  return ['', 'space'].includes(getLegendKey(legend)) ? '' : formatLegend(legend);
+  return ['', 'space'].includes(getLegendKey(legend)) ? '' : expandLegend(legend);
 }
 
 export function formatSize({ widthU, shape }: KeySize): string {

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { withKeyboardFit } from '@/components/fit/withKeyboardFit';
+import { useSetSwitching } from '@/components/toggle/useSetSwitching';
+import { Header } from '@/components/ui/Header';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { countResults } from '@/services/fit/fitCounts';
+import { joinDetails } from '@/services/text/format';
+import { formatProfileAndStem } from '@/services/text/keyText';
+import type { Fit } from '@/types/fit';
+
+import { GapAdvice } from './GapAdvice';
+import { NothingMissing } from './NothingMissing';
+
+export function AdvisorView({
+  fit,
+  footer,
+}: { fit: Fit } & Pick<ScreenProps, 'footer'>): ReactElement {
+  const { keyboard } = fit;
+  const { switchSets, snackbar } = useSetSwitching(keyboard.id);
+  return (
+    <Screen
+      header={
+        <Header
+          title="Advisor"
+          subtitle={joinDetails([keyboard.name, formatProfileAndStem(keyboard)])}
+        />
+      }
+      footer={footer}
+    >
+      <ScrollBody gap={18}>
+        {countResults(fit.results).MISSING > 0 ? (
+          <GapAdvice fit={fit} onSwitch={switchSets} />
+        ) : (
+          <NothingMissing fit={fit} />
+        )}
+      </ScrollBody>
+      {snackbar}
+    </Screen>
+  );
+}
+
+export const AdvisorScreen = withKeyboardFit(AdvisorView);

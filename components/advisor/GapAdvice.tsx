@@ -1,0 +1,57 @@
+import { useCallback, type ReactElement } from 'react';
+
+import type { SwitchSets } from '@/components/toggle/useSetSwitching';
+import { Card } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { FitThumbnail } from '@/components/fit/FitThumbnail';
+import { findSuggestions } from '@/services/advisor/advise';
+import { countResults } from '@/services/fit/fitCounts';
+import { formatSuggestionRank } from '@/services/text/adviceText';
+import { formatAnswer } from '@/services/text/fitText';
+import { useBackgroundResult } from '@/stores/useBackgroundResult';
+import { useFreeFixes } from '@/stores/useFreeFixes';
+import type { Fit } from '@/types/fit';
+
+import { FreeFixes } from './FreeFixes';
+import { TYPICAL_CONTENTS_HINT } from './KitList';
+import { SuggestionCard } from './SuggestionCard';
+import { UncoveredKeys } from './UncoveredKeys';
+
+export function GapAdvice({ fit, onSwitch }: { fit: Fit; onSwitch: SwitchSets }): ReactElement {
+  const freeFixes = useFreeFixes(fit);
+  const suggestions = useBackgroundResult(
+    useCallback(() => findSuggestions(fit), [fit]),
+    fit,
+  ).value;
+  return (
+    <>
+      <Text role="heading" variant="title" color="missing">
+        {formatAnswer(countResults(fit.results))}
+      </Text>
+      {freeFixes && <FreeFixes keyboard={fit.keyboard} fixes={freeFixes} onSwitch={onSwitch} />}
+      {freeFixes && suggestions ? (
+        <Section title="Kits to add" hint={TYPICAL_CONTENTS_HINT}>
+          {suggestions.map((suggestion) => (
+            <SuggestionCard
+              key={suggestion.kits.join()}
+              fit={fit}
+              suggestion={suggestion}
+              rank={formatSuggestionRank(suggestion, suggestions[0])}
+            />
+          ))}
+          {suggestions.length === 0 && (
+            <Card>
+              <Text variant="heading">No new kit helps</Text>
+              <FitThumbnail fit={fit} />
+              <UncoveredKeys fit={fit} results={fit.results} />
+            </Card>
+          )}
+        </Section>
+      ) : (
+        <LoadingState message="Trying the twelve kits…" />
+      )}
+    </>
+  );
+}
