@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_PADDING } from '@/components/theme/metrics';
@@ -12,7 +12,9 @@ export const listStyles = StyleSheet.create({
   item: { marginBottom: CARD_GAP },
 });
 
-export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
+export function CardList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   return (
     <FlashList
       contentContainerStyle={listStyles.content}

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 4,
+    paddingHorizontal: 6,
     maxWidth: '100%',
   },
   disabled: { opacity: 0.4 },
