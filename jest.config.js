@@ -6,6 +6,8 @@ module.exports = {
     {
       displayName: 'unit',
       testEnvironment: 'node',
+      // Global lookups are slow inside Jest's sandbox, and PNG decoding makes millions.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       moduleNameMapper,
     },

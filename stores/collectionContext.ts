@@ -15,9 +15,9 @@ export interface KitActionProps {
 
 /** What the fit screens may offer for this collection. They hide an absent action. */
 export interface OfferedActions {
-  openAdvisor?(keyboard: Keyboard): void;
+  openAdvisor(keyboard: Keyboard): void;
   /** The control that adds advised kits to the collection. */
-  KitAction?: ComponentType<KitActionProps>;
+  KitAction: ComponentType<KitActionProps>;
   openKeyboardEditor?(keyboard: Keyboard): void;
   openNewSet?(keyboard: Keyboard): void;
   canChangeProfile?: boolean;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseCapRows } from '@/services/catalog/kits';
 import { buildPresetPositions } from '@/services/layout/presets';
+import { BRAND_PALETTE } from '@/services/palette/capColors';
 import {
   ACCENT_CAP_COLORS,
   EMPTY_SOCKET_APPEARANCE,
@@ -14,8 +15,6 @@ import { createCapKey, createPlateKey, createUnitKey } from '@/services/plate/pl
 import { layOutTray } from '@/services/plate/trayLayout';
 
 import { PlateImage } from './PlateImage';
-
-const BRAND_PALETTE = ['#E9EDF0', '#A3AFBA', ACCENT_CAP_COLORS.fill, '#151B21', '#151B21'];
 
 const BARE_BOARD_DRAWING = buildPlateDrawing(
   buildPresetPositions({ layout: '40', standard: 'ANSI', bottomRow: 'CLASSIC' }).map((position) => {

@@ -14,7 +14,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getProfileRow } from '@/services/catalog/profiles';
 import { FIXED_WIDTHS_U } from '@/services/layout/geometry';
-import { joinDetails } from '@/services/text/format';
 import { formatRow } from '@/services/text/keyText';
 import { capFormSchema, type CapFormInput } from '@/services/validation/capForm';
 import { parseCountText, parseWidthText } from '@/services/validation/numbers';
@@ -132,7 +131,9 @@ export function CapSheet({ cap, profile, onSave, onRemove, onClose }: CapSheetPr
           onChange={(nextRow) => setValue('row', nextRow, UPDATE_OPTIONS)}
           getName={(option) => upperFirst(formatRow(option))}
           getCaption={(option) =>
-            joinDetails([ROW_EXAMPLES[option], getProfileRow(profile, option).mouldLabel])
+            [getProfileRow(profile, option).mouldLabel, ROW_EXAMPLES[option]]
+              .filter(Boolean)
+              .join(': ')
           }
         />
       </Column>

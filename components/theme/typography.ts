@@ -15,7 +15,8 @@ export const WORKBENCH_TYPOGRAPHY = {
   display: createTextStyle('Overpass_700Bold', 30, 38, -0.5),
   title: createTextStyle('Overpass_700Bold', 22, 28, -0.3),
   heading: createTextStyle('Overpass_700Bold', 18, 24, -0.2),
-  button: createTextStyle('Overpass_700Bold', 16, 21),
+  // Overpass sits high in its line, so the padding centres it beside an icon.
+  button: { ...createTextStyle('Overpass_700Bold', 16, 21), paddingTop: 3 },
   strong: createTextStyle('Overpass_700Bold', 16, 22),
   body: createTextStyle('Overpass_400Regular', 16, 23),
   label: createTextStyle('Overpass_700Bold', 14, 19),

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { countResults } from '@/services/fit/fitCounts';
-import { formatCount, joinDetails } from '@/services/text/format';
+import { formatCount } from '@/services/text/format';
 import { useCollection } from '@/stores/collectionContext';
 import { listFits } from '@/stores/fitCache';
 import { useBackgroundResult } from '@/stores/useBackgroundResult';
@@ -56,7 +56,7 @@ function* describeChange(
       beforeCount === afterCount
         ? `Still ${afterCount} missing`
         : `${beforeCount} missing → ${afterCount}`,
-    cause: joinDetails([cause, keyboards.length > 1 && `across ${keyboards.length} keyboards`]),
+    cause: keyboards.length > 1 ? `${cause}, across ${keyboards.length} keyboards` : cause,
   };
 }
 

@@ -18,6 +18,15 @@ export const NEUTRAL_PALETTE: readonly string[] = [
   '#10161B',
 ];
 
+/** For pictures of caps that belong to no set. */
+export const BRAND_PALETTE: readonly string[] = [
+  '#E9EDF0',
+  '#BCC5CE',
+  '#96B0FF',
+  '#10161B',
+  '#10161B',
+];
+
 const ACCENT_LEGEND_KEYS = ['esc', 'enter', 'numenter', 'art', 'left', 'right', 'up', 'down'];
 const ALPHA_LEGEND_KEY = /^(.|space|num[\d.]|f([1-49]|1\d))$/u;
 

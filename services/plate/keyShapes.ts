@@ -50,11 +50,11 @@ function buildCapShapes(key: PlateKey, face: Rectangle): PlateShape[] {
     key.fill,
     mixColors(key.fill, '#FFFFFF', 0.12),
   ];
+  const skirtOutline = buildKeyOutline(key, SKIRT_INSETS, SKIRT_RADIUS);
   return [
-    createShape(buildKeyOutline(key, SKIRT_INSETS, SKIRT_RADIUS), {
-      kind: 'fill',
-      color: mixColors(key.fill, '#000000', 0.2),
-    }),
+    createShape(skirtOutline, { kind: 'fill', color: mixColors(key.fill, '#000000', 0.2) }),
+    // A faint edge keeps a near-black cap visible on the plate.
+    createShape(skirtOutline, { kind: 'stroke', color: '#FFFFFF2E', width: 0.014 }),
     createShape(faceOutline, {
       kind: 'gradient',
       colors,

@@ -70,7 +70,7 @@ export function drawOutlineShape(
 export function drawTextShape(shapeText: ShapeText, canvas: SkCanvas, shape: TextShape): void {
   const { text, color } = shape;
   const paragraph = shapeText(
-    [{ text, color, font: 'bold', fontSize: SHAPING_FONT_SIZE }],
+    { text, color, font: 'bold', fontSize: SHAPING_FONT_SIZE },
     UNBOUNDED_WIDTH,
   );
   const textWidth = Math.max(paragraph.getLongestLine(), 1);

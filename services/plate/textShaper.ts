@@ -12,7 +12,7 @@ export interface TextRun {
 }
 
 /** Returns a laid-out paragraph, which the caller must dispose. */
-export type ShapeText = (runs: readonly TextRun[], maxWidth: number) => SkParagraph;
+export type ShapeText = (run: TextRun, maxWidth: number) => SkParagraph;
 
 /**
  * Uses paragraphs because, unlike drawText, they fall back to the system's fonts for other scripts.
@@ -21,13 +21,10 @@ export type ShapeText = (runs: readonly TextRun[], maxWidth: number) => SkParagr
 export function createTextShaper(skia: SkiaApi, fontProvider: SkTypefaceFontProvider): ShapeText {
   // One builder is reused because the native ParagraphBuilder has no dispose method.
   const builder = skia.ParagraphBuilder.Make({}, fontProvider);
-  return (runs, maxWidth) => {
+  return ({ text, font, fontSize, color }, maxWidth) => {
     builder.reset();
-    for (const { text, font, fontSize, color } of runs) {
-      builder.pushStyle({ fontFamilies: [font], fontSize, color: skia.Color(color) });
-      builder.addText(text);
-      builder.pop();
-    }
+    builder.pushStyle({ fontFamilies: [font], fontSize, color: skia.Color(color) });
+    builder.addText(text);
     const paragraph = builder.build();
     paragraph.layout(maxWidth);
     return paragraph;

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect } from '@playwright/test';
 
 import { getPositions } from '@/services/layout/positions';
@@ -98,4 +100,10 @@ export async function setSlack(page, slackMm) {
   const { x, y } = await locateSlack(page, slackMm);
   await page.mouse.click(x, y);
   await expectText(page, `±${slackMm.toFixed(1)} mm`);
+}
+
+/** Presses a button whose stand-in downloads a file, and returns the file's bytes. */
+export async function downloadWithButton(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
+  return readFile(await download.path());
 }

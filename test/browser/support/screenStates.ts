@@ -47,6 +47,21 @@ const scrollToText = (text) => (page) =>
     .first()
     .evaluate((element) => element.scrollIntoView());
 
+const tickSteps = (count) => async (page) => {
+  for (let index = 0; index < count; index++) {
+    await page
+      .getByRole('checkbox', { checked: false })
+      .evaluateAll((steps) =>
+        steps
+          .sort(
+            (left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y,
+          )[0]
+          .click(),
+      );
+    await page.waitForTimeout(250);
+  }
+};
+
 /** Every screen and state, as the steps that reach it. Used for axe checks and screenshots. */
 export const SCREEN_STATES = {
   'home-empty': [visitPath('/')],
@@ -102,6 +117,28 @@ export const SCREEN_STATES = {
   ],
   'fit-largest': [visitPath('/keyboard/board-1?scenario=largest')],
   'fit-long-names': [visitWith('/keyboard/board', LONG_NAMES_COLLECTION)],
+  advisor: [visitSample('/keyboard/office/advisor')],
+  'advisor-free-fixes': [visitSample('/keyboard/commuter/advisor')],
+  'advisor-partial': [visitSample('/keyboard/ledger/advisor'), scrollToText('Kits to add')],
+  'advisor-bought': [
+    visitSample('/keyboard/commuter/advisor'),
+    (page) => getByRole(page, 'button', 'I bought this').first().click(),
+  ],
+  'advisor-complete': [visitSample('/keyboard/desk/advisor')],
+  'advisor-stand-ins': [
+    visitWith('/keyboard/board/advisor', {
+      keyboards: [buildKeyboard({ layout: '65' })],
+      sets: [buildSet('Olive', [...KITS_104, 'FORTIES'])],
+    }),
+  ],
+  'pull-run': [visitSample('/keyboard/commuter/pull-run')],
+  'pull-run-install': [visitSample('/keyboard/commuter/pull-run'), tickSteps(9)],
+  'pull-run-finished': [visitSample('/keyboard/desk/pull-run'), tickSteps(16)],
+  export: [visitSample('/keyboard/commuter/export')],
+  'export-denied': [
+    visitPath('/keyboard/desk/export?scenario=photos-denied'),
+    clickButton('Save to Photos'),
+  ],
   'error-not-found': [visitPath('/keyboard/deleted')],
   'error-load': [visitPath('/?scenario=storage-failing')],
   'error-not-saved': [
