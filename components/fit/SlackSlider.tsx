@@ -1,6 +1,5 @@
 import { clamp } from 'es-toolkit';
-import debounce from 'lodash.debounce';
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useDragThrottle } from '@/components/ui/useDragThrottle';
 import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { convertToTenths } from '@/services/catalog/profiles';
 import { formatMillimetres } from '@/services/text/format';
@@ -18,7 +18,6 @@ import { DEFAULT_SLACK_MM, MAX_SLACK_TENTHS } from '@/types/limits';
 
 import { CaliperScale, SCALE_INSET } from './CaliperScale';
 
-const PREVIEW_DEBOUNCE_MS = 30;
 const DRAG_THRESHOLD = 4;
 
 interface SlackSliderProps {
@@ -40,13 +39,7 @@ export const SlackSlider = memo(function SlackSlider({
   const [draggedTenths, setDraggedTenths] = useState<number | null>(null);
   const [width, handleLayout] = useMeasuredWidth();
   const slackTenths = draggedTenths ?? storedTenths;
-
-  // Without maxWait a steady drag would never redraw.
-  const previewSlack = useMemo(
-    () => debounce(onPreview, PREVIEW_DEBOUNCE_MS, { leading: true, maxWait: PREVIEW_DEBOUNCE_MS }),
-    [onPreview],
-  );
-  useEffect(() => previewSlack.cancel, [previewSlack]);
+  const previewSlack = useDragThrottle(onPreview);
 
   function getTenthsAt(x: number): number {
     return Math.round(

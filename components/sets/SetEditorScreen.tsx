@@ -1,9 +1,11 @@
 import { isEqual } from 'es-toolkit';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ProfileChoice } from '@/components/catalog/ProfileChoice';
 import { StemChoice } from '@/components/catalog/StemChoice';
+import { PaletteSection } from '@/components/palette/PaletteSection';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
@@ -41,8 +43,10 @@ export function SetEditorScreen(): ReactElement {
   const caps = useWatch({ control, compute: (draft) => draft.caps });
   const countRejection = takenNames.length >= MAX_SET_COUNT ? LIMIT_MESSAGES.setCount : null;
   const [rejection, setRejection] = useState<string | null>(null);
+  // The Palette Picker stores a saved set's palette itself.
+  const unsavedDraft = { name, profile, stem, caps, palette: savedSet?.palette ?? palette };
   const { leavePrompt, isLeaving, leaveScreen } = useLeaveGuard(
-    !isEqual({ name, profile, stem, palette, caps }, initialDraft),
+    !isEqual(unsavedDraft, initialDraft),
   );
 
   function changeProfile(nextProfile: Profile): void {
@@ -111,6 +115,10 @@ export function SetEditorScreen(): ReactElement {
         />
         <StemChoice value={stem} onChange={(nextStem) => setValue('stem', nextStem)} />
         <KitsSection caps={caps} onChange={changeCaps} />
+        <PaletteSection
+          palette={palette}
+          onOpenPicker={() => router.navigate(`/set/${savedSet?.id ?? 'new'}/palette`)}
+        />
         <CapsSection
           caps={caps}
           profile={profile}

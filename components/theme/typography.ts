@@ -26,7 +26,7 @@ export const WORKBENCH_TYPOGRAPHY = {
   mono: createTextStyle('OverpassMono_600SemiBold', 12, 17, -0.5),
 };
 
-export type Typography = typeof WORKBENCH_TYPOGRAPHY;
+export type Typography = Record<keyof typeof WORKBENCH_TYPOGRAPHY, TextStyle>;
 
 export const SHOP_TYPOGRAPHY: Typography = {
   ...WORKBENCH_TYPOGRAPHY,

@@ -1,4 +1,5 @@
 import type { BottomRow, KitType, Layout, Profile, Shape, Stem } from '@/types/catalog';
+import type { PaletteRole } from '@/types/keycapSet';
 
 export const PROFILE_NAMES: Record<Profile, string> = {
   CHERRY: 'Cherry',
@@ -65,4 +66,12 @@ export const KIT_NAMES: Record<KitType, string> = {
   SPLIT_SPACE: 'Split space',
   ARROWS_NAV: 'Arrows & nav',
   EXTENSIONS: 'Extensions',
+};
+
+export const PALETTE_ROLE_NAMES: Record<PaletteRole, string> = {
+  alphas: 'Alphas',
+  modifiers: 'Modifiers',
+  accent: 'Accent',
+  alphaLegends: 'Alpha legends',
+  modifierLegends: 'Modifier legends',
 };

@@ -26,3 +26,13 @@ export function getPixelState(png, x, y) {
     );
   return Object.keys(STATE_FILLS).find(isFill) ?? 'OTHER';
 }
+
+/** Encodes an opaque PNG whose pixel at (x, y) is the RGB triple `getRgb(x, y)`. */
+export function encodePng(width, height, getRgb) {
+  const png = new PNG({ width, height });
+  png.data.fill(255);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) png.data.set(getRgb(x, y), (y * width + x) * 4);
+  }
+  return PNG.sync.write(png, { filterType: 1 });
+}

@@ -107,3 +107,16 @@ export async function downloadWithButton(page, name) {
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
   return readFile(await download.path());
 }
+
+export async function choosePhoto(page, file) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose photo'),
+  ]);
+  await fileChooser.setFiles(file);
+}
+
+export async function locatePhotoPoint(page, xFraction, yFraction) {
+  const { x, y, width, height } = await getByRole(page, 'img', 'Your photo').boundingBox();
+  return { x: x + xFraction * width, y: y + yFraction * height };
+}

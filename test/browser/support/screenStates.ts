@@ -2,7 +2,11 @@ import { SAMPLE_COLLECTION } from '@/dev/sampleCollection';
 
 import { buildKeyboard, buildSet, KITS_104 } from '../../support/builders';
 import {
+  choosePhoto,
   fillField,
+  getCenter,
+  locatePhotoPoint,
+  startDrag,
   getByRole,
   getText,
   openApp,
@@ -138,6 +142,24 @@ export const SCREEN_STATES = {
   'export-denied': [
     visitPath('/keyboard/desk/export?scenario=photos-denied'),
     clickButton('Save to Photos'),
+  ],
+  palette: [visitSample('/set/olive'), clickButton('Read palette')],
+  'palette-photo': [
+    visitSample('/set/ferry'),
+    clickButton('Read palette'),
+    (page) => choosePhoto(page, 'test/fixtures/keycaps.jpg'),
+    async (page) =>
+      startDrag(
+        page,
+        await getCenter(getByRole(page, 'img', 'Pin 3')),
+        await locatePhotoPoint(page, 0.8, 0.62),
+      ),
+  ],
+  'palette-denied': [
+    visitPath('/set/olive?scenario=photos-denied'),
+    clickButton('Read palette'),
+    typeText('Alphas', 'cream'),
+    clickButton('Save palette'),
   ],
   'error-not-found': [visitPath('/keyboard/deleted')],
   'error-load': [visitPath('/?scenario=storage-failing')],

@@ -1,0 +1,1 @@
+export { PalettePickerScreen as default } from '@/components/palette/PalettePickerScreen';
