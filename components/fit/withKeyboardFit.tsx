@@ -10,6 +10,6 @@ export function withKeyboardFit(
 ): ComponentType<{ keyboardId: string }> {
   return function KeyboardFitScreen({ keyboardId }): ReactElement {
     const fit = useFit(keyboardId);
-    return fit ? <View fit={fit} /> : <NotFoundScreen subject="Keyboard" />;
+    return fit ? <View key={keyboardId} fit={fit} /> : <NotFoundScreen subject="Keyboard" />;
   };
 }

@@ -12,6 +12,7 @@ import { TabIcon, type TabName } from './TabIcon';
 export const TABS: readonly { name: TabName; title: string }[] = [
   { name: 'index', title: 'Keyboards' },
   { name: 'sets', title: 'Sets' },
+  { name: 'shop', title: 'Shop' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -2,6 +2,7 @@ import { createKeycapSet } from '@/services/catalog/caps';
 import { createKitCaps } from '@/services/catalog/kits';
 import { listBottomRows } from '@/services/layout/presets';
 import { LAYOUTS, STANDARDS, type KitType } from '@/types/catalog';
+import type { ShopOrderProgress } from '@/types/collection';
 import type { BoardPreset, Keyboard } from '@/types/keyboard';
 import type { CapDraft, KeycapSet } from '@/types/keycapSet';
 
@@ -53,4 +54,8 @@ export function buildSet(
     ...createKeycapSet(id, { name, profile: 'CHERRY', stem: 'MX', palette: [], caps }, CREATED_AT),
     ...overrides,
   };
+}
+
+export function buildShopProgress(doneCount: number): ShopOrderProgress[] {
+  return Array.from({ length: doneCount }, (_, index) => ({ index: index + 1, state: 'DONE' }));
 }

@@ -5,5 +5,5 @@ import { KeyboardEditorScreen } from '@/components/keyboards/KeyboardEditorScree
 
 export default function KeyboardEditorRoute(): ReactElement {
   const { keyboardId } = useLocalSearchParams<{ keyboardId: string }>();
-  return <KeyboardEditorScreen keyboardId={keyboardId} />;
+  return <KeyboardEditorScreen key={keyboardId} keyboardId={keyboardId} />;
 }

@@ -7,5 +7,11 @@ export const unstable_settings = { anchor: 'index' };
 
 export default function SetEditorRoute(): ReactElement {
   const { setId, keyboardId } = useLocalSearchParams<{ setId: string; keyboardId?: string }>();
-  return <SetEditorLayout setId={setId === 'new' ? undefined : setId} keyboardId={keyboardId} />;
+  return (
+    <SetEditorLayout
+      key={setId}
+      setId={setId === 'new' ? undefined : setId}
+      keyboardId={keyboardId}
+    />
+  );
 }

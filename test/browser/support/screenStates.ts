@@ -1,6 +1,6 @@
 import { SAMPLE_COLLECTION } from '@/dev/sampleCollection';
 
-import { buildKeyboard, buildSet, KITS_104 } from '../../support/builders';
+import { buildKeyboard, buildSet, buildShopProgress, KITS_104 } from '../../support/builders';
 import {
   choosePhoto,
   fillField,
@@ -161,6 +161,22 @@ export const SCREEN_STATES = {
     typeText('Alphas', 'cream'),
     clickButton('Save palette'),
   ],
+  shop: [visitPath('/shop')],
+  'shop-midway': [
+    visitWith('/shop', { shopOrders: buildShopProgress(2) }),
+    scrollToText('Indira Pell'),
+  ],
+  'shop-finished': [visitWith('/shop', { shopOrders: buildShopProgress(5) })],
+  order: [visitWith('/order/5', { shopOrders: buildShopProgress(4) })],
+  'order-hints': [visitWith('/order/2', { shopOrders: buildShopProgress(1) }), clickButton('Hint')],
+  'order-advisor': [visitWith('/order/5/advisor', { shopOrders: buildShopProgress(4) })],
+  'order-handed-over': [
+    visitWith('/order/4', { shopOrders: buildShopProgress(3) }),
+    ...['Advisor', 'Fetch from the back room', 'Back to the order', 'Hand it over'].map(
+      clickButton,
+    ),
+  ],
+  'order-locked': [visitPath('/order/3')],
   'error-not-found': [visitPath('/keyboard/deleted')],
   'error-load': [visitPath('/?scenario=storage-failing')],
   'error-not-saved': [

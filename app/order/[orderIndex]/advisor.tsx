@@ -1,0 +1,1 @@
+export { OrderAdvisorScreen as default } from '@/components/shop/OrderAdvisorScreen';
