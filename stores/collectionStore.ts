@@ -40,6 +40,14 @@ function rejectEdit(message: string): EditResult {
   return { isAccepted: false, message };
 }
 
+function linkPositions(keyboard: Keyboard): Keyboard {
+  const positions = keyboard.positions?.map((position) => ({
+    ...position,
+    keyboardId: keyboard.id,
+  }));
+  return { ...keyboard, positions };
+}
+
 /** Creates an in-memory store. It knows nothing of storage: see openDatabase. */
 export function createCollectionStore(
   initialCollection: Collection,
@@ -64,15 +72,14 @@ export function createCollectionStore(
         if (keyboards.length >= MAX_KEYBOARD_COUNT) return rejectEdit(LIMIT_MESSAGES.keyboardCount);
         const id = createId();
         const createdAt = getCurrentDate().toISOString();
-        const positions = draft.positions?.map((position) => ({ ...position, keyboardId: id }));
-        const keyboard = { ...draft, id, positions, slackMm: DEFAULT_SLACK_MM, createdAt };
+        const keyboard = linkPositions({ ...draft, id, slackMm: DEFAULT_SLACK_MM, createdAt });
         setState({ keyboards: [...keyboards, keyboard] });
         return { isAccepted: true, id };
       },
 
       updateKeyboard(id, changes) {
         const keyboards = getState().keyboards.map((keyboard) =>
-          keyboard.id === id ? { ...keyboard, ...changes } : keyboard,
+          keyboard.id === id ? linkPositions({ ...keyboard, ...changes }) : keyboard,
         );
         setState({ keyboards });
         return { isAccepted: true, id };

@@ -21,6 +21,7 @@ import { SlackSlider } from './SlackSlider';
 import { SparesCard } from './SparesCard';
 import type { SetFocus } from './useFitPreview';
 import { useUsefulOrder } from './useUsefulOrder';
+import { VisualChecks } from './VisualChecks';
 
 type Tab = 'SETS' | 'KEYS' | 'SPARES';
 
@@ -128,6 +129,7 @@ export const FitDetails = memo(function FitDetails({
       ListFooterComponent={
         <Column gap={10}>
           {tab === 'SETS' && <AddSetPrompt keyboard={keyboard} hasSets={sets.length > 0} />}
+          <VisualChecks fit={shownFit} />
         </Column>
       }
     />

@@ -1,8 +1,9 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { LivePlate } from '@/components/plate/LivePlate';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { getPositions } from '@/services/layout/positions';
 import { BRAND_PALETTE } from '@/services/palette/capColors';
 import { buildPlateDrawing } from '@/services/plate/plateDrawing';
@@ -12,10 +13,10 @@ import type { KeyboardDraft } from '@/types/keyboard';
 
 interface DraftPlateProps {
   draft: KeyboardDraft;
-  action?: ReactNode;
+  onAdjust(): void;
 }
 
-export function DraftPlate({ draft, action }: DraftPlateProps): ReactElement {
+export function DraftPlate({ draft, onAdjust }: DraftPlateProps): ReactElement {
   const drawing = useMemo(
     () =>
       buildPlateDrawing(
@@ -33,7 +34,7 @@ export function DraftPlate({ draft, action }: DraftPlateProps): ReactElement {
         <Text variant="mono" color="mutedText">
           {summary}
         </Text>
-        {action}
+        <TextButton title="Adjust keys" icon="tool" onPress={onAdjust} />
       </Row>
     </LivePlate>
   );

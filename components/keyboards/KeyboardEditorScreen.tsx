@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { AdjustKeysView } from '@/components/adjust/AdjustKeysView';
 import { ProfileChoice } from '@/components/catalog/ProfileChoice';
 import { StemChoice } from '@/components/catalog/StemChoice';
 import { PlateScreen } from '@/components/plate/PlateScreen';
@@ -31,7 +32,12 @@ export function KeyboardEditorScreen({ keyboardId }: { keyboardId?: string }): R
     isCollectionFull ? LIMIT_MESSAGES.keyboardCount : null,
   );
   const { form, draft, hasChanges, changeDraft } = useKeyboardForm(keyboard);
-  const { leavePrompt, isLeaving, leaveScreen } = useLeaveGuard(hasChanges);
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const stopAdjusting = (): void => setIsAdjusting(false);
+  const { leavePrompt, isLeaving, leaveScreen } = useLeaveGuard(
+    hasChanges,
+    isAdjusting ? stopAdjusting : undefined,
+  );
 
   function saveKeyboard(values: KeyboardDraft): void {
     if (isLeaving) return;
@@ -48,6 +54,15 @@ export function KeyboardEditorScreen({ keyboardId }: { keyboardId?: string }): R
   }
 
   if (keyboardId !== undefined && !keyboard) return <NotFoundScreen subject="Keyboard" />;
+  if (isAdjusting) {
+    return (
+      <AdjustKeysView
+        draft={draft}
+        onChange={(positions) => changeDraft({ positions })}
+        onClose={stopAdjusting}
+      />
+    );
+  }
   return (
     <PlateScreen
       header={
@@ -62,7 +77,7 @@ export function KeyboardEditorScreen({ keyboardId }: { keyboardId?: string }): R
           )}
         </Header>
       }
-      pinned={<DraftPlate draft={draft} />}
+      pinned={<DraftPlate draft={draft} onAdjust={() => setIsAdjusting(true)} />}
       footer={
         <SaveFooter
           title="Save keyboard"
@@ -77,7 +92,8 @@ export function KeyboardEditorScreen({ keyboardId }: { keyboardId?: string }): R
           layout={draft.layout}
           standard={draft.standard}
           bottomRow={draft.bottomRow}
-          onChange={changeDraft}
+          isAdjusted={draft.positions !== undefined}
+          onChange={(preset) => changeDraft({ ...preset, positions: undefined })}
         />
         <StemChoice value={draft.stem} onChange={(stem) => changeDraft({ stem })} />
         <ProfileChoice

@@ -1,9 +1,10 @@
-import { memoize } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { isEqual, memoize } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 
 import { Silhouette } from '@/components/catalog/Silhouette';
 import { KeyImage } from '@/components/plate/KeyImage';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Section } from '@/components/ui/Section';
 import { buildPresetPositions, listBottomRows } from '@/services/layout/presets';
 import { ACCENT_CAP_COLORS, NEUTRAL_CAP_COLORS } from '@/services/plate/plateColors';
@@ -33,15 +34,33 @@ function renderEnterKey(standard: Standard, isSelected: boolean): ReactElement {
 }
 
 interface LayoutChoicesProps extends BoardPreset {
+  isAdjusted: boolean;
   onChange(preset: BoardPreset): void;
 }
 
-export function LayoutChoices({ onChange, ...preset }: LayoutChoicesProps): ReactElement {
+export function LayoutChoices({
+  isAdjusted,
+  onChange,
+  ...preset
+}: LayoutChoicesProps): ReactElement {
+  const [pendingPreset, setPendingPreset] = useState<BoardPreset | null>(null);
+
+  function applyPreset(nextPreset: BoardPreset): void {
+    setPendingPreset(null);
+    onChange(nextPreset);
+  }
+
+  function requestPreset(nextPreset: BoardPreset): void {
+    if (isEqual(nextPreset, preset)) return;
+    if (isAdjusted) setPendingPreset(nextPreset);
+    else applyPreset(nextPreset);
+  }
+
   function changeLayout(layout: Layout): void {
     const bottomRow = listBottomRows(layout).includes(preset.bottomRow)
       ? preset.bottomRow
       : 'CLASSIC';
-    onChange({ ...preset, layout, bottomRow });
+    requestPreset({ ...preset, layout, bottomRow });
   }
 
   return (
@@ -70,7 +89,7 @@ export function LayoutChoices({ onChange, ...preset }: LayoutChoicesProps): Reac
           options={STANDARDS}
           columnCount={2}
           value={preset.standard}
-          onChange={(standard) => onChange({ ...preset, standard })}
+          onChange={(standard) => requestPreset({ ...preset, standard })}
           getName={(standard) => standard}
           getCaption={(standard) => STANDARD_CAPTIONS[standard]}
           renderPicture={renderEnterKey}
@@ -79,8 +98,17 @@ export function LayoutChoices({ onChange, ...preset }: LayoutChoicesProps): Reac
       <BottomRowChoice
         layout={preset.layout}
         value={preset.bottomRow}
-        onChange={(bottomRow) => onChange({ ...preset, bottomRow })}
+        onChange={(bottomRow) => requestPreset({ ...preset, bottomRow })}
       />
+      {pendingPreset && (
+        <ConfirmSheet
+          title="Replace your adjusted keys?"
+          message="This change starts again from a preset, without your adjustments."
+          confirmTitle="Replace"
+          onCancel={() => setPendingPreset(null)}
+          onConfirm={() => applyPreset(pendingPreset)}
+        />
+      )}
     </>
   );
 }

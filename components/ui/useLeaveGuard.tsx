@@ -12,13 +12,17 @@ interface LeaveGuard {
   leaveScreen(navigate: () => void): void;
 }
 
-/** Asks before any navigation, Android's back button included, discards unsaved changes. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
+/**
+ * Asks before any navigation, Android's back button included, discards unsaved changes. While
+ * `closeMode` is given, going back calls it instead of leaving the screen.
+ */
+export function useLeaveGuard(hasUnsavedChanges: boolean, closeMode?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
 
-  usePreventRemove(hasUnsavedChanges && !exit, ({ data }) => setBlockedAction(data.action));
+  const isGuarded = (hasUnsavedChanges || closeMode !== undefined) && !exit;
+  usePreventRemove(isGuarded, closeMode ?? (({ data }) => setBlockedAction(data.action)));
   useEffect(() => exit?.navigate(), [exit]);
 
   function leaveScreen(navigate: () => void): void {

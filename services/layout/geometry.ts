@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import type { Shape } from '@/types/catalog';
+import type { KeySize, Shape } from '@/types/catalog';
 import type { Point, Rectangle } from '@/types/geometry';
 import type { KeyGeometry } from '@/types/keyboard';
 
@@ -14,10 +14,15 @@ export function getHeightU(shape: Shape): number {
   return shape === 'ISO_ENTER' || shape === 'TALL' ? 2 : 1;
 }
 
+/** The width of a key's upper row, which for an ISO Enter includes the overhang. */
+export function getFullWidthU({ widthU, shape }: KeySize): number {
+  return shape === 'ISO_ENTER' ? widthU + ISO_ENTER_OVERHANG_U : widthU;
+}
+
 /** The area that a key occupies: one rectangle per row, the upper row first. */
 export function getKeyRectangles({ x, y, widthU, shape }: KeyGeometry): Rectangle[] {
-  const overhangU = shape === 'ISO_ENTER' ? ISO_ENTER_OVERHANG_U : 0;
-  const upper = { x: x - overhangU, y, width: widthU + overhangU, height: 1 };
+  const width = getFullWidthU({ widthU, shape });
+  const upper = { x: x + widthU - width, y, width, height: 1 };
   return getHeightU(shape) === 1 ? [upper] : [upper, { x, y: y + 1, width: widthU, height: 1 }];
 }
 

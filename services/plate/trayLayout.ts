@@ -1,4 +1,4 @@
-import { getHeightU, ISO_ENTER_OVERHANG_U } from '@/services/layout/geometry';
+import { getHeightU, getFullWidthU } from '@/services/layout/geometry';
 import type { CapSpec } from '@/types/catalog';
 
 import type { LabelledKey } from './plateKeys';
@@ -9,7 +9,7 @@ export function layOutTray(caps: readonly CapSpec[], maxWidthU: number): Labelle
   let lineTop = 0;
   let lineHeight = 0;
   return caps.map(({ legend, widthU, shape }, index) => {
-    const fullWidthU = widthU + (shape === 'ISO_ENTER' ? ISO_ENTER_OVERHANG_U : 0);
+    const fullWidthU = getFullWidthU({ widthU, shape });
     if (lineEnd + fullWidthU > maxWidthU) {
       lineTop += lineHeight;
       lineEnd = 0;

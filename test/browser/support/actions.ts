@@ -120,3 +120,12 @@ export async function locatePhotoPoint(page, xFraction, yFraction) {
   const { x, y, width, height } = await getByRole(page, 'img', 'Your photo').boundingBox();
   return { x: x + xFraction * width, y: y + yFraction * height };
 }
+
+/** Taps the point (`xU`, `yU`) of a plate whose keys span `heightU` units vertically. */
+export async function tapAdjustedKey(page, xU, yU, heightU) {
+  const paddingU = -buildPlateDrawing([]).bounds.x;
+  const unitSize = (await getPlate(page).boundingBox()).height / (heightU + 2 * paddingU);
+  await getPlate(page).click({
+    position: { x: (xU + paddingU) * unitSize, y: (yU + paddingU) * unitSize },
+  });
+}

@@ -13,6 +13,7 @@ import {
   pressButton,
   selectRadio,
   selectTab,
+  tapAdjustedKey,
   tapKey,
   toggleSwitch,
 } from './actions';
@@ -83,6 +84,21 @@ export const SCREEN_STATES = {
     typeText('Name', 'board 1'),
   ],
   'keyboard-editor-delete': [visitSample('/keyboard/desk/edit'), clickButton('Delete keyboard')],
+  adjust: [visitSample('/keyboard/desk/edit'), clickButton('Adjust keys')],
+  'adjust-key': [
+    visitSample('/keyboard/office/edit'),
+    clickButton('Adjust keys'),
+    clickButton('Split right Shift'),
+    (page) => tapAdjustedKey(page, 5, 5.5, 6.25),
+  ],
+  'fit-check-by-eye': [
+    visitWith('/keyboard/board', {
+      keyboards: [buildKeyboard({ standard: 'ISO' })],
+      sets: [buildSet('Olive', [...KITS_104, 'ISO'])],
+    }),
+    clickButton('Check by eye'),
+    scrollToText('National legends'),
+  ],
   'sets-empty': [visitPath('/sets')],
   sets: [visitSample('/sets')],
   'sets-largest': [
