@@ -40,7 +40,7 @@ export function useBackgroundResult<Value>(
     return scheduler.scheduleTask(runAndPublish());
   }, [createTask, subject]);
 
-  // Rethrown during rendering, where the route's error boundary can catch it.
+  // Rethrown during rendering, where an error boundary can catch it.
   if (outcome?.error) throw outcome.error;
   return {
     value: outcome?.subject === subject ? outcome?.value : undefined,

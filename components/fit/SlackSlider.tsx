@@ -91,7 +91,6 @@ export const SlackSlider = memo(function SlackSlider({
         <GestureDetector gesture={gesture}>
           <View
             accessible
-            role="slider"
             accessibilityRole="adjustable"
             aria-label="Height slack"
             accessibilityHint="How much taller or lower a neighbouring cap may be"

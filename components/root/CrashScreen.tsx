@@ -1,4 +1,3 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTheme } from '@/components/theme/theme';
@@ -10,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TabIcon } from './TabIcon';
 
 /** Draws without Skia, which may be what failed. */
-export function CrashScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElement {
+export function CrashScreen({ retry }: { retry(): void }): ReactElement {
   const { colors } = useTheme();
   const picture = (
     <Column align="center">

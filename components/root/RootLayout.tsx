@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -8,6 +9,7 @@ import { CollectionProvider } from '@/stores/collectionContext';
 import type { OpenedDatabase } from '@/stores/openDatabase';
 
 import { APP_ACTIONS } from './appActions';
+import { CrashScreen } from './CrashScreen';
 import { LoadFailureScreen } from './LoadFailureScreen';
 import { SaveStatusFrame } from './SaveStatusFrame';
 import { ScreenStack } from './ScreenStack';
@@ -21,7 +23,12 @@ function CollectionScreens({ collectionStore, saveStatusStore }: OpenedDatabase)
   return (
     <CollectionProvider value={collectionContext}>
       <SaveStatusFrame store={saveStatusStore}>
-        <ScreenStack />
+        {/* Below the store, so that recovering from an error keeps unsaved changes. */}
+        <ErrorBoundary
+          fallbackRender={({ resetErrorBoundary }) => <CrashScreen retry={resetErrorBoundary} />}
+        >
+          <ScreenStack />
+        </ErrorBoundary>
       </SaveStatusFrame>
     </CollectionProvider>
   );

@@ -33,7 +33,12 @@ export const getSetCard = (page, name) => getByRole(page, 'group', name);
 
 /** Writes `entries` to the browser's real storage, once, so that a reload keeps later changes. */
 export async function seedStorage(page, entries) {
-  await page.goto('/metadata.json');
+  await page.route(
+    '/blank',
+    (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+    { times: 1 },
+  );
+  await page.goto('/blank');
   await page.evaluate(
     (pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)),
     entries,

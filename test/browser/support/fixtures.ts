@@ -17,7 +17,8 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ buildServerURL }, provide) => provide(buildServerURL),
-  page: async ({ page }, provide) => {
+  expectedErrorText: [null, { option: true }],
+  page: async ({ page, expectedErrorText }, provide) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
@@ -25,7 +26,9 @@ export const test = baseTest.extend({
       if (isProblem && !THIRD_PARTY_MESSAGE.test(message.text())) problems.push(message.text());
     });
     await provide(page);
-    expect(problems).toEqual([]);
+    expect(
+      problems.filter((text) => !expectedErrorText || !text.includes(expectedErrorText)),
+    ).toEqual([]);
   },
 });
 
