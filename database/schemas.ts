@@ -42,15 +42,32 @@ const positionTupleSchema = z.tuple([
   z.string(),
 ]);
 
-/** [row, widthU, shapeIndex, legend, count, kitIndex] */
-const capTupleSchema = z.tuple([
-  rowSchema,
-  z.literal(CAP_WIDTHS_U),
-  shapeIndexSchema,
-  z.string(),
-  z.int().min(1).max(MAX_CAP_COUNT),
-  z.literal([NO_KIT_INDEX, ...KIT_TYPES.keys()]),
-]);
+type CapTuple = [
+  row: number,
+  widthU: number,
+  shapeIndex: number,
+  legend: string,
+  count: number,
+  kitIndex: number,
+];
+
+function isIntegerBetween(value: unknown, min: number, max: number): boolean {
+  return typeof value === 'number' && value % 1 === 0 && value >= min && value <= max;
+}
+
+/** A predicate rather than z.tuple, which would dominate start-up at 20,000 caps. */
+function isCapTuple(value: unknown): value is CapTuple {
+  return (
+    Array.isArray(value) &&
+    value.length === 6 &&
+    isIntegerBetween(value[0], 0, ROWS.length - 1) &&
+    CAP_WIDTHS_U.includes(value[1]) &&
+    isIntegerBetween(value[2], 0, SHAPES.length - 1) &&
+    typeof value[3] === 'string' &&
+    isIntegerBetween(value[4], 1, MAX_CAP_COUNT) &&
+    isIntegerBetween(value[5], NO_KIT_INDEX, KIT_TYPES.length - 1)
+  );
+}
 
 export const keyboardRecordSchema = z
   .object({
@@ -86,7 +103,9 @@ export const setRecordSchema = z.object({
 export const capGroupRecordSchema = z.object({
   setId: idSchema,
   revision: z.int(),
-  caps: z.array(capTupleSchema).max(MAX_CAP_LINE_COUNT),
+  caps: z.custom<CapTuple[]>(
+    (caps) => Array.isArray(caps) && caps.length <= MAX_CAP_LINE_COUNT && caps.every(isCapTuple),
+  ),
 });
 
 export const pullProgressRecordSchema = z.object({

@@ -1,16 +1,35 @@
-import { BLANK_LEGEND_KEY } from '@/services/catalog/legends';
+import {
+  findOtherLegendOffer,
+  findOwnLegendOffer,
+  getOtherLegendCost,
+  getOwnLegendCost,
+  type CapOffer,
+} from './capOffers';
+import type { PoolCap } from './capPool';
+import type { Candidates, FitKey } from './fitKeys';
 
-import { findFreeCap, type CapGroup, type PoolCap } from './capPool';
-import { MISSING_COST } from './costs';
-import type { FitKey } from './fitKeys';
+export interface Edge {
+  capNode: CapNode;
+  cost: number;
+}
+
+/** Keys of one row and shape have the same costs for blanks and stand-ins, and share those edges. */
+export interface ClassNode {
+  candidates: Candidates;
+  edges: Edge[];
+  offer: CapOffer;
+  /** The lowest offset at which the current search has relaxed `edges`. */
+  relaxedOffset: number;
+}
 
 export interface KeyNode {
   key: FitKey;
   index: number;
+  classNode: ClassNode;
+  /** Edges to the caps with this key's legend. */
   edges: Edge[];
+  offer: CapOffer;
   matchedEdge: Edge | null;
-  /** Undefined until looked up; null when no unused cap can go on the key. */
-  cheapestFreeCap: PoolCap | null | undefined;
   potential: number;
   distance: number;
 }
@@ -21,20 +40,9 @@ export interface CapNode {
   owner: KeyNode;
   potential: number;
   distance: number;
-  /** The last edge of the shortest path to this node in the current search. */
+  /** The last key and edge on the shortest path to this node in the current search. */
+  parentNode: KeyNode;
   parentEdge: Edge | null;
-}
-
-export interface Edge {
-  keyNode: KeyNode;
-  capNode: CapNode;
-  cost: number;
-}
-
-/** A group's first unused blank and first unused cap. Null once the group has none. */
-interface GroupHeads {
-  blank: PoolCap | null;
-  any: PoolCap | null;
 }
 
 /**
@@ -43,75 +51,72 @@ interface GroupHeads {
  */
 export interface AssignmentGraph {
   keyNodes: KeyNode[];
-  headsByGroupIndex: GroupHeads[];
+  classNodes: ClassNode[];
+  keyNodesByLegendKey: Map<string, KeyNode[]>;
 }
 
 export function createAssignmentGraph(keys: FitKey[]): AssignmentGraph {
-  const keyNodes = keys.map((key, index) => ({
-    key,
-    index,
-    edges: [],
-    matchedEdge: null,
-    cheapestFreeCap: undefined,
-    potential: 0,
-    distance: 0,
-  }));
-  return { keyNodes, headsByGroupIndex: [] };
-}
-
-export function getCost(key: FitKey, cap: PoolCap | null): number {
-  if (!cap) return MISSING_COST;
-  const costs = key.matchesByGroupIndex[cap.groupIndex]?.costs;
-  if (!costs) return Infinity;
-  if (cap.legendKey === key.legendKey) return costs.ownLegend + cap.rank;
-  return (cap.legendKey === BLANK_LEGEND_KEY ? costs.blank : costs.standIn) + cap.rank;
-}
-
-function getGroupHeads(graph: AssignmentGraph, group: CapGroup): GroupHeads {
-  const heads = (graph.headsByGroupIndex[group.index] ??= {
-    blank: findFreeCap(group, BLANK_LEGEND_KEY),
-    any: findFreeCap(group, null),
+  const classNodes = new Map<Candidates, ClassNode>();
+  const keyNodesByLegendKey = new Map<string, KeyNode[]>();
+  const keyNodes = keys.map((key, index): KeyNode => {
+    const { candidates, legendKey } = key;
+    const classNode = classNodes.get(candidates) ?? {
+      candidates,
+      edges: [],
+      offer: findOtherLegendOffer(candidates),
+      relaxedOffset: Infinity,
+    };
+    classNodes.set(candidates, classNode);
+    const keyNode = {
+      key,
+      index,
+      classNode,
+      edges: [],
+      offer: findOwnLegendOffer(key),
+      matchedEdge: null,
+      potential: 0,
+      distance: 0,
+    };
+    keyNodesByLegendKey.set(legendKey, (keyNodesByLegendKey.get(legendKey) ?? []).concat(keyNode));
+    return keyNode;
   });
-  if (heads.blank?.freeCount === 0) heads.blank = findFreeCap(group, BLANK_LEGEND_KEY);
-  if (heads.any?.freeCount === 0) heads.any = findFreeCap(group, null);
-  return heads;
+  return { keyNodes, classNodes: [...classNodes.values()], keyNodesByLegendKey };
 }
 
-function findCheapestFreeCap(graph: AssignmentGraph, key: FitKey): PoolCap | null {
-  let cheapestCap: PoolCap | null = null;
-  let lowestCost = MISSING_COST;
-  function considerCap(cap: PoolCap | null): void {
-    const cost = getCost(key, cap);
-    if (cost >= lowestCost) return;
-    cheapestCap = cap;
-    lowestCost = cost;
-  }
-
-  for (const { group, costs } of key.matches) {
-    if (costs.ownLegend > lowestCost) break;
-    const heads = getGroupHeads(graph, group);
-    if (!heads.any) continue;
-    considerCap(findFreeCap(group, key.legendKey));
-    considerCap(heads.blank);
-    considerCap(heads.any);
-  }
-  return cheapestCap;
+/** Returns the key's cheapest unused cap, searching again only if the last one was used up. */
+export function getCheapestOffer(keyNode: KeyNode): CapOffer {
+  const { classNode } = keyNode;
+  if (keyNode.offer.cap?.freeCount === 0) keyNode.offer = findOwnLegendOffer(keyNode.key);
+  if (classNode.offer.cap?.freeCount === 0)
+    classNode.offer = findOtherLegendOffer(classNode.candidates);
+  return keyNode.offer.cost < classNode.offer.cost ? keyNode.offer : classNode.offer;
 }
 
-export function getCheapestFreeCap(graph: AssignmentGraph, keyNode: KeyNode): PoolCap | null {
-  if (keyNode.cheapestFreeCap === undefined || keyNode.cheapestFreeCap?.freeCount === 0) {
-    keyNode.cheapestFreeCap = findCheapestFreeCap(graph, keyNode.key);
+/** Takes `owner`'s cheapest cap from the pool, connects it to every key it suits, and returns `owner`'s edge. */
+export function addCapNode(graph: AssignmentGraph, owner: KeyNode): Edge {
+  const { cap, cost: ownerCost } = getCheapestOffer(owner);
+  const capNode: CapNode = {
+    cap,
+    owner,
+    potential: 0,
+    distance: Infinity,
+    parentNode: owner,
+    parentEdge: null,
+  };
+  graph.classNodes.forEach(({ candidates, edges }) => {
+    const cost = getOtherLegendCost(candidates, cap);
+    if (cost < Infinity) edges.push({ capNode, cost });
+  });
+  if (cap) {
+    cap.freeCount -= 1;
+    graph.keyNodesByLegendKey.get(cap.legendKey)?.forEach(({ key, edges }) => {
+      edges.push({ capNode, cost: getOwnLegendCost(key.candidates, cap) });
+    });
   }
-  return keyNode.cheapestFreeCap;
+  return { capNode, cost: ownerCost };
 }
 
-/** Takes one `cap` from the pool, connects it to every key it suits, and returns `owner`'s edge. */
-export function addCapNode(graph: AssignmentGraph, cap: PoolCap | null, owner: KeyNode): Edge {
-  if (cap) cap.freeCount -= 1;
-  const capNode: CapNode = { cap, owner, potential: 0, distance: Infinity, parentEdge: null };
-  for (const keyNode of graph.keyNodes) {
-    const cost = getCost(keyNode.key, cap);
-    if (cost < Infinity) keyNode.edges.push({ keyNode, capNode, cost });
-  }
-  return owner.edges[owner.edges.length - 1];
+export function matchEdge(keyNode: KeyNode, edge: Edge): void {
+  keyNode.matchedEdge = edge;
+  edge.capNode.owner = keyNode;
 }

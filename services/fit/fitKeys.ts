@@ -11,14 +11,16 @@ export interface GroupMatch {
   costs: MatchCosts;
 }
 
-interface Candidates {
+/** Shared by the keys of one row and shape. */
+export interface Candidates {
   /** The groups whose caps can go on the key, cheapest first. */
   matches: GroupMatch[];
   matchesByGroupIndex: (GroupMatch | null)[];
 }
 
 /** One position during a fit. */
-export interface FitKey extends Candidates {
+export interface FitKey {
+  candidates: Candidates;
   position: Position;
   legendKey: string;
   assignedCap: PoolCap | null;
@@ -43,9 +45,12 @@ export function createFitKeys(
   const candidatesByKeyClass: Record<string, Candidates> = {};
   return positions.map((position) => {
     const keyClass = position.row + position.shape;
-    candidatesByKeyClass[keyClass] ??= findCandidates(position, groups, target);
-    const { matches, matchesByGroupIndex } = candidatesByKeyClass[keyClass];
+    const candidates = (candidatesByKeyClass[keyClass] ??= findCandidates(
+      position,
+      groups,
+      target,
+    ));
     const legendKey = getLegendKey(position.label);
-    return { position, legendKey, matches, matchesByGroupIndex, assignedCap: null };
+    return { position, legendKey, candidates, assignedCap: null };
   });
 }

@@ -24,7 +24,7 @@ function assignOwnLegends(
   for (const key of keys) {
     if (key.assignedCap) continue;
     let bestCap: PoolCap | null = null;
-    for (const groupMatch of key.matches) {
+    for (const groupMatch of key.candidates.matches) {
       // Matches are sorted by cost, so no EXACT match follows an inexact one.
       if (groupMatch.match.state !== 'EXACT') break;
       const cap = isEligible(groupMatch, key) ? findFreeCap(groupMatch.group, key.legendKey) : null;
@@ -36,7 +36,7 @@ function assignOwnLegends(
 }
 
 function assignRemainingKeys(keys: FitKey[]): void {
-  const openKeys = keys.filter((key) => !key.assignedCap && key.matches.length > 0);
+  const openKeys = keys.filter((key) => !key.assignedCap && key.candidates.matches.length > 0);
   const graph = createAssignmentGraph(openKeys);
   findMinimumCostMatching(graph);
   breakTies(graph.keyNodes);
@@ -45,14 +45,9 @@ function assignRemainingKeys(keys: FitKey[]): void {
   }
 }
 
-function createResult({
-  position,
-  legendKey,
-  assignedCap,
-  matchesByGroupIndex,
-}: FitKey): FitResult {
+function createResult({ position, legendKey, assignedCap, candidates }: FitKey): FitResult {
   const positionId = position.id;
-  const match = assignedCap && matchesByGroupIndex[assignedCap.groupIndex]?.match;
+  const match = assignedCap && candidates.matchesByGroupIndex[assignedCap.groupIndex]?.match;
   if (!match) {
     return {
       positionId,

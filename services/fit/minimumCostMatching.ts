@@ -1,95 +1,104 @@
 import {
   addCapNode,
-  getCheapestFreeCap,
-  getCost,
+  getCheapestOffer,
+  matchEdge,
   type AssignmentGraph,
   type CapNode,
   type Edge,
   type KeyNode,
 } from './assignmentGraph';
 
-interface AugmentingPath {
-  /** The key at the end of the path, which takes its cheapest unused cap. */
+/** The state of one run of Dijkstra's algorithm over reduced costs. */
+interface PathSearch {
+  /** The key at the end of the shortest path so far, which takes its cheapest unused cap. */
   lastKeyNode: KeyNode;
   length: number;
   visitedKeyNodes: KeyNode[];
+  /** Reached but unvisited nodes, the nearest last. */
+  frontier: CapNode[];
 }
 
-function removeNearestNode(frontier: CapNode[]): CapNode | undefined {
-  let nearestIndex = 0;
-  for (let index = 1; index < frontier.length; index++) {
-    if (frontier[index].distance < frontier[nearestIndex].distance) nearestIndex = index;
-  }
-  return frontier.splice(nearestIndex, 1)[0];
+function compareByDistanceDescending(left: CapNode, right: CapNode): number {
+  return right.distance - left.distance;
 }
 
-/** Dijkstra's algorithm over reduced costs, from `startNode` to the nearest unused cap. */
-function findAugmentingPath(graph: AssignmentGraph, startNode: KeyNode): AugmentingPath {
-  const visitedKeyNodes: KeyNode[] = [];
-  const reachedCapNodes: CapNode[] = [];
-  const frontier: CapNode[] = [];
-  let lastKeyNode = startNode;
-  let length = Infinity;
-
-  function visitKeyNode(keyNode: KeyNode, distance: number): void {
-    keyNode.distance = distance;
-    visitedKeyNodes.push(keyNode);
-    const offset = distance - keyNode.potential;
-    const exitDistance = offset + getCost(keyNode.key, getCheapestFreeCap(graph, keyNode));
-    if (exitDistance < length) {
-      length = exitDistance;
-      lastKeyNode = keyNode;
-    }
-    for (const edge of keyNode.edges) {
-      const { capNode } = edge;
-      const capDistance = offset + edge.cost - capNode.potential;
-      if (capDistance >= length || capDistance >= capNode.distance) continue;
-      if (capNode.distance === Infinity) {
-        reachedCapNodes.push(capNode);
-        frontier.push(capNode);
-      }
-      capNode.distance = capDistance;
-      capNode.parentEdge = edge;
-    }
-  }
-
-  visitKeyNode(startNode, 0);
-  let nearestNode = removeNearestNode(frontier);
-  while (nearestNode && nearestNode.distance < length) {
-    visitKeyNode(nearestNode.owner, nearestNode.distance);
-    nearestNode = removeNearestNode(frontier);
-  }
-  for (const capNode of reachedCapNodes) capNode.distance = Infinity;
-  return { lastKeyNode, length, visitedKeyNodes };
+function relaxEdges({ frontier, length }: PathSearch, keyNode: KeyNode, edges: Edge[]): void {
+  const offset = keyNode.distance - keyNode.potential;
+  let hasChanged = false;
+  edges.forEach((edge) => {
+    const { capNode } = edge;
+    const distance = offset + edge.cost - capNode.potential;
+    if (distance >= length || distance >= capNode.distance) return;
+    if (capNode.distance === Infinity) frontier.push(capNode);
+    capNode.distance = distance;
+    capNode.parentNode = keyNode;
+    capNode.parentEdge = edge;
+    hasChanged = true;
+  });
+  if (hasChanged) frontier.sort(compareByDistanceDescending);
 }
 
-function updatePotentials({ length, visitedKeyNodes }: AugmentingPath): void {
-  for (const keyNode of visitedKeyNodes) {
+function visitKeyNode(search: PathSearch, keyNode: KeyNode, distance: number): void {
+  keyNode.distance = distance;
+  search.visitedKeyNodes.push(keyNode);
+  const offset = distance - keyNode.potential;
+  const exitDistance = offset + getCheapestOffer(keyNode).cost;
+  if (exitDistance < search.length) {
+    search.length = exitDistance;
+    search.lastKeyNode = keyNode;
+  }
+
+  const { edges, classNode } = keyNode;
+  if (edges.length > 0) relaxEdges(search, keyNode, edges);
+  if (offset < classNode.relaxedOffset) {
+    classNode.relaxedOffset = offset;
+    relaxEdges(search, keyNode, classNode.edges);
+  }
+}
+
+function findAugmentingPath(startNode: KeyNode): PathSearch {
+  const search: PathSearch = {
+    lastKeyNode: startNode,
+    length: Infinity,
+    visitedKeyNodes: [],
+    frontier: [],
+  };
+  visitKeyNode(search, startNode, 0);
+  for (let capNode = search.frontier.pop(); capNode; capNode = search.frontier.pop()) {
+    if (capNode.distance < search.length) visitKeyNode(search, capNode.owner, capNode.distance);
+    else capNode.distance = Infinity;
+  }
+  return search;
+}
+
+/** Updates the potentials, and resets the distances that the search left on visited nodes. */
+function finishSearch({ length, visitedKeyNodes }: PathSearch): void {
+  visitedKeyNodes.forEach((keyNode) => {
     const delta = length - keyNode.distance;
     keyNode.potential += delta;
-    if (keyNode.matchedEdge) keyNode.matchedEdge.capNode.potential -= delta;
-  }
+    keyNode.classNode.relaxedOffset = Infinity;
+    const capNode = keyNode.matchedEdge?.capNode;
+    if (!capNode) return;
+    capNode.potential -= delta;
+    capNode.distance = Infinity;
+  });
 }
 
-function augmentMatching(graph: AssignmentGraph, { lastKeyNode }: AugmentingPath): void {
-  let edge: Edge | null = addCapNode(graph, getCheapestFreeCap(graph, lastKeyNode), lastKeyNode);
+function augmentMatching(graph: AssignmentGraph, { lastKeyNode }: PathSearch): void {
+  let edge: Edge | null | undefined = addCapNode(graph, lastKeyNode);
   while (edge) {
-    const releasedEdge: Edge | null = edge.keyNode.matchedEdge;
-    matchEdge(edge);
-    edge = releasedEdge && releasedEdge.capNode.parentEdge;
+    const keyNode: KeyNode = edge.capNode.parentNode;
+    const releasedNode = keyNode.matchedEdge?.capNode;
+    matchEdge(keyNode, edge);
+    edge = releasedNode?.parentEdge;
   }
-}
-
-export function matchEdge(edge: Edge): void {
-  edge.keyNode.matchedEdge = edge;
-  edge.capNode.owner = edge.keyNode;
 }
 
 /** The Hungarian algorithm by successive shortest paths. Sets every key node's `matchedEdge`. */
 export function findMinimumCostMatching(graph: AssignmentGraph): void {
   for (const keyNode of graph.keyNodes) {
-    const path = findAugmentingPath(graph, keyNode);
-    updatePotentials(path);
-    augmentMatching(graph, path);
+    const search = findAugmentingPath(keyNode);
+    finishSearch(search);
+    augmentMatching(graph, search);
   }
 }

@@ -1,6 +1,5 @@
-import type { CapNode, Edge, KeyNode } from './assignmentGraph';
+import { matchEdge, type CapNode, type Edge, type KeyNode } from './assignmentGraph';
 import { getRequiredSlackTenths } from './costs';
-import { matchEdge } from './minimumCostMatching';
 
 type EdgePredicate = (edge: Edge) => boolean;
 
@@ -25,11 +24,12 @@ function rotateCycle(startNode: KeyNode, canUse: EdgePredicate): boolean {
     return moveKeyNode(capNode.owner);
   }
 
-  function moveKeyNode({ edges }: KeyNode): boolean {
+  function moveKeyNode(keyNode: KeyNode): boolean {
+    const { edges } = keyNode;
     const nextEdge =
       edges.find((edge) => edge.capNode.owner === startNode && canUse(edge)) ??
       edges.find((edge) => canUse(edge) && releaseCapNode(edge.capNode));
-    if (nextEdge) matchEdge(nextEdge);
+    if (nextEdge) matchEdge(keyNode, nextEdge);
     return nextEdge !== undefined;
   }
 
@@ -68,7 +68,9 @@ function orderCapsByKey(keyNodes: KeyNode[]): void {
 export function breakTies(keyNodes: KeyNode[]): void {
   // By complementary slackness, minimum-cost matchings use exactly the edges of zero reduced cost.
   for (const node of keyNodes) {
-    node.edges = node.edges.filter((edge) => edge.cost === node.potential + edge.capNode.potential);
+    node.edges = node.edges
+      .concat(node.classNode.edges)
+      .filter((edge) => edge.cost === node.potential + edge.capNode.potential);
   }
   minimizeRequiredSlack(keyNodes);
   orderCapsByKey(keyNodes);

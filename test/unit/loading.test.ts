@@ -54,6 +54,20 @@ test('a set whose caps revision is absent fails the load', async () => {
   });
 });
 
+test.each([
+  '[6,1,0,"",99,-1]',
+  '[3,1.1,0,"",99,-1]',
+  '[3,1,4,"",99,-1]',
+  '[3,1,0,7,99,-1]',
+  '[3,1,0,"",100,-1]',
+  '[3,1,0,"",99,12]',
+  '[3,1,0,""]',
+  'null',
+])('the cap tuple %s fails the load', async (tuple) => {
+  const storage = createStorage({ caps: storedValues.caps.replace('[3,1,0,"",99,-1]', tuple) });
+  expect((await openStorage(storage)).status).toBe('failed');
+});
+
 describe('a fresh start', () => {
   test('copies the unreadable values to backup keys', async () => {
     const storage = createStorage({ sets: '{"vers' });
