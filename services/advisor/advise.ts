@@ -14,35 +14,47 @@ import { compareSubsetSizes, listKitSubsets, listUnownedKits, type KitSubset } f
 
 const MAX_SUGGESTION_COUNT = 3;
 
-/** The subsets in which every kit is needed and that no other subset dominates, best first. */
+interface Candidate {
+  subset: KitSubset;
+  coveredCount: number;
+}
+
+function isDominatedBy(candidate: Candidate, other: Candidate): boolean {
+  return (
+    candidate.coveredCount < other.coveredCount &&
+    compareSubsetSizes(candidate.subset, other.subset) >= 0
+  );
+}
+
+/**
+ * The best subsets in which every kit is needed and that no other subset dominates. Subsets are
+ * tried in descending order of their coverage bound, so most are never refitted.
+ */
 function* rankSubsets(subsets: KitSubset[], evaluator: KitEvaluator): Task<KitSubset[]> {
   const { getCoverageBound, countCovered, countStandIns } = evaluator;
-  let candidates: { subset: KitSubset; coveredCount: number }[] = [];
-  // `subsets` is in ascending size, so one that covers fewer keys than an earlier one is dominated.
-  let minCoveredCount = 1;
-  for (const subset of subsets) {
-    const { kits } = subset;
-    if (getCoverageBound(kits) < minCoveredCount) continue;
-    yield;
-    const coveredCount = countCovered(kits);
-    if (coveredCount < minCoveredCount) continue;
-    if (kits.some((kit) => countCovered(without(kits, kit)) === coveredCount)) continue;
+  const compareCandidates = (left: Candidate, right: Candidate): number =>
+    right.coveredCount - left.coveredCount ||
+    compareSubsetSizes(left.subset, right.subset) ||
+    countStandIns(left.subset.kits) - countStandIns(right.subset.kits) ||
+    subsets.indexOf(left.subset) - subsets.indexOf(right.subset);
+  const bounds = subsets
+    .map((subset) => ({ subset, coveredCount: getCoverageBound(subset.kits) }))
+    .sort((left, right) => right.coveredCount - left.coveredCount);
 
-    candidates = candidates.filter(
-      (other) =>
-        other.coveredCount === coveredCount || compareSubsetSizes(other.subset, subset) < 0,
+  let ranked: Candidate[] = [];
+  for (const bound of bounds) {
+    if (bound.coveredCount < (ranked.at(MAX_SUGGESTION_COUNT - 1)?.coveredCount ?? 1)) break;
+    if (ranked.some((other) => isDominatedBy(bound, other))) continue;
+    yield;
+    const { kits } = bound.subset;
+    const candidate = { ...bound, coveredCount: countCovered(kits) };
+    if (ranked.some((other) => isDominatedBy(candidate, other))) continue;
+    if (kits.some((kit) => countCovered(without(kits, kit)) === candidate.coveredCount)) continue;
+    ranked = [...ranked.filter((other) => !isDominatedBy(other, candidate)), candidate].sort(
+      compareCandidates,
     );
-    candidates.push({ subset, coveredCount });
-    minCoveredCount = coveredCount;
   }
-  return candidates
-    .sort(
-      (left, right) =>
-        right.coveredCount - left.coveredCount ||
-        compareSubsetSizes(left.subset, right.subset) ||
-        countStandIns(left.subset.kits) - countStandIns(right.subset.kits),
-    )
-    .map(({ subset }) => subset);
+  return ranked.slice(0, MAX_SUGGESTION_COUNT).map(({ subset }) => subset);
 }
 
 /** The smallest subset with the fewest stand-ins at `base`'s coverage, if it improves on `base`. */
