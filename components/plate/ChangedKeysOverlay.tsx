@@ -4,18 +4,19 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { SHORT_DURATION_MS } from '@/components/theme/metrics';
 import { getKeySignature } from '@/services/plate/keyShapes';
-import { DARK_LEGEND_COLOR } from '@/services/plate/plateColors';
-import type { PlateDrawing } from '@/types/plate';
+import { createPlateKey } from '@/services/plate/plateKeys';
+import type { KeyAppearance, PlateDrawing } from '@/types/plate';
 
 import { KeysCanvas, type KeysCanvasProps } from './KeysCanvas';
 
 const START_OPACITY = 0.6;
+const FLASH_APPEARANCE: KeyAppearance = { form: 'SOCKET', fill: '#FFFFFF', legendColor: '#FFFFFF' };
 
 function highlightChangedKeys(previous: PlateDrawing, current: PlateDrawing): PlateDrawing {
   const previousSignatures = new Map(previous.keys.map((key) => [key.id, getKeySignature(key)]));
   const keys = current.keys
     .filter((key) => previousSignatures.get(key.id) !== getKeySignature(key))
-    .map((key) => ({ ...key, fill: '#FFFFFF', legendColor: DARK_LEGEND_COLOR }));
+    .map((key) => createPlateKey({ ...key, label: '' }, FLASH_APPEARANCE));
   return { bounds: current.bounds, keys };
 }
 
