@@ -2,7 +2,6 @@ import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { createStyleHook } from '@/components/theme/theme';
-import type { SwitchSets } from '@/components/toggle/useSetSwitching';
 import { getCardStyle } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -11,19 +10,15 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { listStandIns } from '@/services/fit/fitCounts';
 import { formatFreeFix } from '@/services/text/adviceText';
-import { formatCount, formatMillimetres } from '@/services/text/format';
+import { formatCount } from '@/services/text/format';
 import { listKeyNames } from '@/services/text/keyText';
-import { useCollectionActions } from '@/stores/collectionContext';
-import { useDevice } from '@/stores/deviceContext';
 import type { FreeFix } from '@/types/fit';
-import type { Keyboard } from '@/types/keyboard';
 
 const MAX_FIXES_PER_KIND = 3;
 
 interface FreeFixesProps {
-  keyboard: Keyboard;
   fixes: readonly FreeFix[];
-  onSwitch: SwitchSets;
+  onApply(fix: FreeFix): void;
 }
 
 function describeFilledKeys({ filledResults }: FreeFix): string {
@@ -34,23 +29,11 @@ function describeFilledKeys({ filledResults }: FreeFix): string {
     : keyNames;
 }
 
-export function FreeFixes({ keyboard, fixes, onSwitch }: FreeFixesProps): ReactElement | null {
+export function FreeFixes({ fixes, onApply }: FreeFixesProps): ReactElement | null {
   const styles = useStyles();
-  const device = useDevice();
-  const { updateKeyboard } = useCollectionActions();
   const shownFixes = partition(fixes, (fix) => fix.kind === 'ENABLE_SET').flatMap<FreeFix>(
     (group) => group.slice(0, MAX_FIXES_PER_KIND),
   );
-
-  function applyFix(fix: FreeFix): void {
-    if (fix.kind === 'ENABLE_SET') {
-      onSwitch([fix.set.id], true);
-    } else {
-      updateKeyboard(keyboard.id, { slackMm: fix.slackMm });
-      device.playHaptic('light');
-      device.announceMessage(`Slack is now ${formatMillimetres(fix.slackMm)}`);
-    }
-  }
 
   if (fixes.length === 0) return null;
   return (
@@ -60,7 +43,7 @@ export function FreeFixes({ keyboard, fixes, onSwitch }: FreeFixesProps): ReactE
           key={formatFreeFix(fix)}
           label={formatFreeFix(fix)}
           accessibilityHint={describeFilledKeys(fix)}
-          onPress={() => applyFix(fix)}
+          onPress={() => onApply(fix)}
           style={styles.fix}
         >
           <Icon

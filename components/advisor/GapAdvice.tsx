@@ -1,6 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
 
-import type { SwitchSets } from '@/components/toggle/useSetSwitching';
 import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Section } from '@/components/ui/Section';
@@ -12,14 +11,19 @@ import { formatSuggestionRank } from '@/services/text/adviceText';
 import { formatAnswer } from '@/services/text/fitText';
 import { useBackgroundResult } from '@/stores/useBackgroundResult';
 import { useFreeFixes } from '@/stores/useFreeFixes';
-import type { Fit } from '@/types/fit';
+import type { Fit, FreeFix } from '@/types/fit';
 
 import { FreeFixes } from './FreeFixes';
 import { TYPICAL_CONTENTS_HINT } from './KitList';
 import { SuggestionCard } from './SuggestionCard';
 import { UncoveredKeys } from './UncoveredKeys';
 
-export function GapAdvice({ fit, onSwitch }: { fit: Fit; onSwitch: SwitchSets }): ReactElement {
+interface GapAdviceProps {
+  fit: Fit;
+  onApplyFix(fix: FreeFix): void;
+}
+
+export function GapAdvice({ fit, onApplyFix }: GapAdviceProps): ReactElement {
   const freeFixes = useFreeFixes(fit);
   const suggestions = useBackgroundResult(
     useCallback(() => findSuggestions(fit), [fit]),
@@ -30,7 +34,7 @@ export function GapAdvice({ fit, onSwitch }: { fit: Fit; onSwitch: SwitchSets })
       <Text role="heading" variant="title" color="missing">
         {formatAnswer(countResults(fit.results))}
       </Text>
-      {freeFixes && <FreeFixes keyboard={fit.keyboard} fixes={freeFixes} onSwitch={onSwitch} />}
+      {freeFixes && <FreeFixes fixes={freeFixes} onApply={onApplyFix} />}
       {freeFixes && suggestions ? (
         <Section title="Kits to add" hint={TYPICAL_CONTENTS_HINT}>
           {suggestions.map((suggestion) => (

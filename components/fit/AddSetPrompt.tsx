@@ -9,7 +9,7 @@ import type { Keyboard } from '@/types/keyboard';
 
 interface AddSetPromptProps {
   keyboard: Keyboard;
-  hasSets: boolean;
+  hasSets?: boolean;
 }
 
 export function AddSetPrompt({ keyboard, hasSets }: AddSetPromptProps): ReactElement | null {

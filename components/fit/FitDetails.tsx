@@ -3,7 +3,7 @@ import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode
 
 import { SetListControls } from '@/components/toggle/SetListControls';
 import { useSetFilter } from '@/components/toggle/useSetFilter';
-import type { SwitchSets } from '@/components/toggle/useSetSwitching';
+import type { SwitchSets, UndoableActions } from '@/components/toggle/useUndoableChanges';
 import { CardList, listStyles } from '@/components/ui/CardList';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
@@ -37,6 +37,7 @@ interface FitDetailsProps {
   focus: SetFocus | null;
   onFocus(focus: SetFocus | null): void;
   onSwitch: SwitchSets;
+  onChangeProfile: UndoableActions['changeProfile'];
   onPreviewSlack(slackMm: number): void;
   onCommitSlack(slackMm: number): void;
   onSelectPosition(positionId: string): void;
@@ -50,6 +51,7 @@ export const FitDetails = memo(function FitDetails({
   focus,
   onFocus,
   onSwitch,
+  onChangeProfile,
   onPreviewSlack,
   onCommitSlack,
   onSelectPosition,
@@ -93,6 +95,7 @@ export const FitDetails = memo(function FitDetails({
         keyboard={keyboard}
         focusMode={focus?.setId === item.id ? focus.mode : null}
         onFocus={onFocus}
+        onChangeProfile={onChangeProfile}
         onSwitch={switchSets}
       />
     );
@@ -112,6 +115,7 @@ export const FitDetails = memo(function FitDetails({
     <>
       {banner}
       <Column gap={10} style={!hasSetControls && listStyles.item}>
+        {sets.length === 0 && <AddSetPrompt keyboard={keyboard} />}
         <SlackSlider keyboardId={keyboard.id} onPreview={onPreviewSlack} onCommit={onCommitSlack} />
         <SegmentedControl label="Details" segments={segments} value={tab} onChange={setTab} />
         {tab !== 'SETS' && items.length === 0 && <Notice message={EMPTY_MESSAGES[tab]} />}
@@ -128,7 +132,7 @@ export const FitDetails = memo(function FitDetails({
       ListHeaderComponent={header}
       ListFooterComponent={
         <Column gap={10}>
-          {tab === 'SETS' && <AddSetPrompt keyboard={keyboard} hasSets={sets.length > 0} />}
+          {hasSetControls && <AddSetPrompt hasSets keyboard={keyboard} />}
           <VisualChecks fit={shownFit} />
         </Column>
       }

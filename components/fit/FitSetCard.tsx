@@ -8,8 +8,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatVerdict } from '@/services/text/fitText';
 import { PROFILE_NAMES } from '@/services/text/names';
-import { useCollectionActions, useOfferedActions } from '@/stores/collectionContext';
-import { useDevice } from '@/stores/deviceContext';
+import { useOfferedActions } from '@/stores/collectionContext';
 import { listVerdicts } from '@/stores/fitCache';
 import { useBackgroundResult } from '@/stores/useBackgroundResult';
 import type { Profile } from '@/types/catalog';
@@ -22,32 +21,25 @@ interface FitSetCardProps extends Pick<SetCardProps, 'set' | 'sets' | 'onSwitch'
   keyboard: Keyboard;
   focusMode: SetFocus['mode'] | null;
   onFocus(focus: SetFocus | null): void;
+  onChangeProfile(keyboard: Keyboard, profile: Profile): void;
 }
 
 /** A verdict "as" another profile is a button that gives the keyboard that profile. */
 function VerdictControl({
-  keyboard,
   verdict,
+  onChangeProfile,
 }: {
-  keyboard: Keyboard;
   verdict: Verdict | undefined;
+  onChangeProfile(profile: Profile): void;
 }): ReactElement {
-  const device = useDevice();
-  const { updateKeyboard } = useCollectionActions();
   const { canChangeProfile } = useOfferedActions();
   const otherProfile = verdict?.kind === 'JUDGED' ? verdict.otherProfile : null;
-
-  function changeProfile(profile: Profile): void {
-    updateKeyboard(keyboard.id, { profile });
-    device.playHaptic('light');
-    device.announceMessage(`${keyboard.name} is now ${PROFILE_NAMES[profile]}`);
-  }
 
   if (!verdict || !otherProfile || !canChangeProfile) return <VerdictTag verdict={verdict} />;
   return (
     <Touchable
       label={`${formatVerdict(verdict)}. Change the board to ${PROFILE_NAMES[otherProfile]}`}
-      onPress={() => changeProfile(otherProfile)}
+      onPress={() => onChangeProfile(otherProfile)}
       style={styles.verdictButton}
     >
       <VerdictTag isLink verdict={verdict} />
@@ -59,6 +51,7 @@ export const FitSetCard = memo(function FitSetCard({
   keyboard,
   focusMode,
   onFocus,
+  onChangeProfile,
   ...cardProps
 }: FitSetCardProps): ReactElement {
   const { set } = cardProps;
@@ -81,7 +74,10 @@ export const FitSetCard = memo(function FitSetCard({
       nameButton={{ label: `Show caps of ${set.name}`, onPress: () => toggleFocus('HIGHLIGHT') }}
     >
       <Column fill align="flex-start" style={styles.verdict}>
-        <VerdictControl keyboard={keyboard} verdict={verdicts?.[0]} />
+        <VerdictControl
+          verdict={verdicts?.[0]}
+          onChangeProfile={(profile) => onChangeProfile(keyboard, profile)}
+        />
       </Column>
       {set.stem === keyboard.stem && (
         <TextButton

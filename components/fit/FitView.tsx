@@ -2,7 +2,7 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 
 import { PlateScreen } from '@/components/plate/PlateScreen';
 import { useWindowClass } from '@/components/theme/useWindowClass';
-import { useSetSwitching } from '@/components/toggle/useSetSwitching';
+import { useUndoableChanges } from '@/components/toggle/useUndoableChanges';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { joinDetails } from '@/services/text/format';
@@ -29,7 +29,7 @@ export function FitView({ fit, banner, primaryAction }: FitViewProps): ReactElem
   const { openKeyboardEditor } = useOfferedActions();
   const { isShort } = useWindowClass();
   const { shownFit, soloSet, focus, setFocus, previewSlack, commitSlack } = useFitPreview(fit);
-  const { switchSets, snackbar } = useSetSwitching(keyboard.id);
+  const { switchSets, changeProfile, snackbar } = useUndoableChanges(keyboard.id);
   const [selectedPositionId, selectPosition] = useState<string | null>(null);
   // The lists follow at low priority, so they never delay the switch or the plate.
   const deferredStoredFit = useDeferredValue(fit);
@@ -77,6 +77,7 @@ export function FitView({ fit, banner, primaryAction }: FitViewProps): ReactElem
         focus={focus}
         onFocus={setFocus}
         onSwitch={switchSets}
+        onChangeProfile={changeProfile}
         onPreviewSlack={previewSlack}
         onCommitSlack={commitSlack}
         onSelectPosition={selectPosition}

@@ -5,7 +5,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { CapTrayIllustration } from '@/components/plate/illustrations';
 import { SetListControls } from '@/components/toggle/SetListControls';
 import { useSetFilter } from '@/components/toggle/useSetFilter';
-import { useSetSwitching } from '@/components/toggle/useSetSwitching';
+import { useUndoableChanges } from '@/components/toggle/useUndoableChanges';
 import { Button } from '@/components/ui/Button';
 import { listStyles } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -25,7 +25,7 @@ export function SetsScreen(): ReactElement {
   const { moveSet } = useCollectionActions();
   const keyboards = useCollection((collection) => collection.keyboards);
   const sets = useCollection((collection) => collection.sets);
-  const { switchSets, snackbar } = useSetSwitching();
+  const { switchSets, snackbar } = useUndoableChanges();
   const filtering = useSetFilter();
   const { filterSets } = filtering;
   const visibleSets = useMemo(() => filterSets(sets), [filterSets, sets]);

@@ -19,7 +19,7 @@ import type { Keyboard } from '@/types/keyboard';
 import type { KeycapSet } from '@/types/keycapSet';
 
 import { SetSwitch } from './SetSwitch';
-import type { SwitchSets } from './useSetSwitching';
+import type { SwitchSets } from './useUndoableChanges';
 
 export interface SetCardProps {
   set: KeycapSet;

@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import type { KeycapSet } from '@/types/keycapSet';
 
 import { LONG_LIST_LENGTH, type SetFiltering } from './useSetFilter';
-import type { SwitchSets } from './useSetSwitching';
+import type { SwitchSets } from './useUndoableChanges';
 
 const STATE_SEGMENTS = [
   { value: 'ALL', title: 'All' },

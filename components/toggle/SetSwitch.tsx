@@ -7,7 +7,7 @@ import { createStyleHook } from '@/components/theme/theme';
 import { useCollection } from '@/stores/collectionContext';
 import type { KeycapSet } from '@/types/keycapSet';
 
-import type { SwitchSets } from './useSetSwitching';
+import type { SwitchSets } from './useUndoableChanges';
 
 const TRACK_WIDTH = 60;
 const TRACK_HEIGHT = 34;

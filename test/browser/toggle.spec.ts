@@ -110,6 +110,13 @@ test.describe('a set card', () => {
     await expectText(page, 'Fits. 61 of 61 keys');
   });
 
+  test('offers to undo a profile change', async ({ page }) => {
+    await openFit(page, [TALL]);
+    await pressButton(page, /^Fits as SA/);
+    await pressButton(page, 'Undo');
+    await expectText(page, '60% · ANSI · Classic · Cherry · MX');
+  });
+
   test('counts the keyboards that it fits in the Sets List', async ({ page }) => {
     await openSets(page, [TALL], [SIXTY, TKL]);
     await expectText(page, 'Fits 1 of 2 keyboards');

@@ -13,59 +13,59 @@ import { useCollection } from '@/stores/collectionContext';
 import { listFits } from '@/stores/fitCache';
 import { useBackgroundResult } from '@/stores/useBackgroundResult';
 import type { Collection } from '@/types/collection';
-import type { Keyboard } from '@/types/keyboard';
-import type { KeycapSet } from '@/types/keycapSet';
 import type { Task } from '@/types/task';
 
 const DISMISS_TIMEOUT_MS = 12_000;
 
-export interface SwitchChange {
-  switchedSets: KeycapSet[];
-  enabled: boolean;
+export interface UndoableChange {
+  /** What the user did: "Olive on". */
+  cause: string;
   before: Collection;
   after: Collection;
+  undo(): void;
 }
 
-interface SwitchSnackbarProps {
-  change: SwitchChange;
+interface ChangeSnackbarProps {
+  change: UndoableChange;
   keyboardId: string | undefined;
   onUndo(): void;
   onDismiss(): void;
 }
 
-function* countMissingKeys(keyboards: Keyboard[], sets: KeycapSet[]): Task<number> {
-  return sumBy(yield* listFits(keyboards, sets), (fit) => countResults(fit.results).MISSING);
+function* countMissingKeys(
+  { keyboards, sets }: Collection,
+  keyboardId: string | undefined,
+): Task<number> {
+  const countedKeyboards = keyboards.filter(
+    ({ id }) => keyboardId === undefined || id === keyboardId,
+  );
+  return sumBy(yield* listFits(countedKeyboards, sets), (fit) => countResults(fit.results).MISSING);
 }
 
 function* describeChange(
-  { switchedSets, enabled, before, after }: SwitchChange,
+  { cause, before, after }: UndoableChange,
   keyboardId: string | undefined,
 ): Task<{ result: string; cause: string }> {
-  const keyboards = after.keyboards.filter(
-    ({ id }) => keyboardId === undefined || id === keyboardId,
-  );
-  const subject =
-    switchedSets.length === 1 ? switchedSets[0].name : formatCount(switchedSets.length, 'set');
-  const cause = `${subject} ${enabled ? 'on' : 'off'}`;
-  if (keyboards.length === 0) return { result: cause, cause: 'No keyboard to fit yet' };
+  const keyboardCount = keyboardId === undefined ? after.keyboards.length : 1;
+  if (keyboardCount === 0) return { result: cause, cause: 'No keyboard to fit yet' };
 
-  const beforeCount = yield* countMissingKeys(keyboards, before.sets);
-  const afterCount = yield* countMissingKeys(keyboards, after.sets);
+  const beforeCount = yield* countMissingKeys(before, keyboardId);
+  const afterCount = yield* countMissingKeys(after, keyboardId);
   return {
     result:
       beforeCount === afterCount
         ? `Still ${afterCount} missing`
         : `${beforeCount} missing → ${afterCount}`,
-    cause: keyboards.length > 1 ? `${cause}, across ${keyboards.length} keyboards` : cause,
+    cause: keyboardCount > 1 ? `${cause}, across ${keyboardCount} keyboards` : cause,
   };
 }
 
-export function SwitchSnackbar({
+export function ChangeSnackbar({
   change,
   keyboardId,
   onUndo,
   onDismiss,
-}: SwitchSnackbarProps): ReactElement | null {
+}: ChangeSnackbarProps): ReactElement | null {
   const styles = useStyles();
   const isLatestChange = useCollection((collection) => collection === change.after);
   const text = useBackgroundResult(
