@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useWindowClass } from '@/components/theme/useWindowClass';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +10,6 @@ import { useOfferedActions } from '@/stores/collectionContext';
 import type { Keyboard } from '@/types/keyboard';
 import type { KeycapSet } from '@/types/keycapSet';
 
-/** Below this width, in points at the default text size, three buttons fit only without icons. */
-const MIN_WIDTH_FOR_ICONS = 375;
-
 interface FitFooterProps {
   keyboard: Keyboard;
   primaryAction?: ReactNode;
@@ -20,8 +17,7 @@ interface FitFooterProps {
 
 export function FitFooter({ keyboard, primaryAction }: FitFooterProps): ReactElement {
   const { openAdvisor, openPullRun, openExport } = useOfferedActions();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const { isNarrow } = useWindowClass();
   const destinations = [
     { title: 'Advisor', icon: 'package', open: openAdvisor },
     { title: 'Pull run', icon: 'check-square', open: openPullRun },
@@ -36,7 +32,7 @@ export function FitFooter({ keyboard, primaryAction }: FitFooterProps): ReactEle
               key={title}
               grow
               title={title}
-              icon={hasIcons ? icon : undefined}
+              icon={isNarrow ? undefined : icon}
               variant={index === 0 && !primaryAction ? 'primary' : 'secondary'}
               onPress={() => open(keyboard)}
             />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { KeyImage } from '@/components/plate/KeyImage';
 import { STATE_COLOR_NAMES } from '@/components/theme/theme';
+import { useWindowClass } from '@/components/theme/useWindowClass';
 import { Row } from '@/components/ui/Flex';
 import { MAX_BAR_FONT_SCALE } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
@@ -11,13 +11,17 @@ import { STATE_NAMES } from '@/services/text/fitText';
 import { FIT_STATES, type FitCounts } from '@/types/fit';
 
 export function StateCounts({ counts }: { counts: FitCounts }): ReactElement {
+  const { isNarrow } = useWindowClass();
   return (
-    <Row wrap style={styles.counts}>
+    <Row wrap gap={isNarrow ? 7 : 14}>
       {FIT_STATES.map((state) => (
-        <Row key={state} gap={5}>
-          <KeyImage plateKey={createUnitKey(SAMPLE_APPEARANCES[state])} height={20} />
+        <Row key={state} gap={isNarrow ? 3 : 5}>
+          <KeyImage
+            plateKey={createUnitKey(SAMPLE_APPEARANCES[state])}
+            height={isNarrow ? 15 : 20}
+          />
           <Text
-            variant="label"
+            variant={isNarrow ? 'caption' : 'label'}
             color={counts[state] > 0 ? STATE_COLOR_NAMES[state] : 'mutedText'}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
@@ -28,5 +32,3 @@ export function StateCounts({ counts }: { counts: FitCounts }): ReactElement {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ counts: { columnGap: 14 } });

@@ -23,7 +23,7 @@ interface CapTrayProps {
   caps: readonly CapDraft[];
   profile: Profile;
   palette: readonly string[];
-  /** Points per key unit, reduced for a row whose widest cap would not fit. */
+  /** Points per key unit. It grows to fill the tray, and shrinks for a cap that would not fit. */
   unitSize: number;
   onPressCap?(cap: CapDraft): void;
 }
@@ -44,7 +44,10 @@ function TrayRow({
 }: CapTrayProps & { row: number; width: number }): ReactElement | null {
   const styles = useStyles();
   const rowCaps = useMemo(() => caps.filter((cap) => cap.row === row), [caps, row]);
-  const scale = Math.min(unitSize, ...rowCaps.map((cap) => Math.floor(width / cap.widthU)));
+  const scale = Math.min(
+    Math.floor(width / Math.floor(width / unitSize)),
+    ...rowCaps.map((cap) => Math.floor(width / cap.widthU)),
+  );
   const drawing = useMemo(
     () =>
       buildPlateDrawing(

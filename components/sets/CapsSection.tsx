@@ -59,7 +59,7 @@ export function CapsSection({
           caps={caps}
           profile={profile}
           palette={palette}
-          unitSize={MIN_TOUCH_SIZE + 4}
+          unitSize={MIN_TOUCH_SIZE}
           onPressCap={(cap) => setEditedIndex(caps.indexOf(cap))}
         />
       )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 
 import { PaletteStrip } from '@/components/palette/PaletteStrip';
+import { useWindowClass } from '@/components/theme/useWindowClass';
 import { SetCard, type SetCardProps } from '@/components/toggle/SetCard';
 import { PendingTag } from '@/components/toggle/VerdictTag';
 import { StatusTag } from '@/components/ui/StatusTag';
@@ -44,7 +45,8 @@ const CardContent = memo(function CardContent({
   const { sets, keyboards } = cardProps;
   const index = sets.findIndex(({ id }) => id === setId);
   const set = sets[index];
-  const paletteStrip = <PaletteStrip palette={set.palette} swatchSize={16} />;
+  const { isNarrow } = useWindowClass();
+  const paletteStrip = <PaletteStrip palette={set.palette} swatchSize={isNarrow ? 10 : 16} />;
   return (
     <SetCard
       {...cardProps}

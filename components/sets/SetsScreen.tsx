@@ -64,7 +64,7 @@ export function SetsScreen(): ReactElement {
       title="Sets"
       subtitle={joinDetails([
         `${enabledCount} of ${sets.length} on`,
-        sets.length > 1 && 'ties go to the higher set',
+        sets.length > 1 && 'higher wins ties',
       ])}
     >
       <Button isIconOnly title="Add set" icon="plus" onPress={openNewSet} />

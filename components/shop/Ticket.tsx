@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { createStyleHook } from '@/components/theme/theme';
+import { useWindowClass } from '@/components/theme/useWindowClass';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
@@ -26,9 +27,10 @@ export function Ticket({
   onReset,
 }: TicketProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useWindowClass();
   return (
     <Row gap={10} style={styles.ticket}>
-      <Portrait customerId={customer.id} size={56} />
+      {!isNarrow && <Portrait customerId={customer.id} size={56} />}
       <Column fill gap={2} style={styles.conditions}>
         <Text variant="button">{customer.name}</Text>
         {conditions.map(({ text, isMet }) => (

@@ -2,6 +2,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import { KeyImage } from '@/components/plate/KeyImage';
 import { createStyleHook } from '@/components/theme/theme';
+import { useWindowClass } from '@/components/theme/useWindowClass';
 import { Card } from '@/components/ui/Card';
 import { listStyles } from '@/components/ui/CardList';
 import { Column, Row } from '@/components/ui/Flex';
@@ -45,6 +46,7 @@ export function SetCard({
   children,
 }: SetCardProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useWindowClass();
   const createStatusTask = useCallback(
     function* () {
       return yield* describeSetStatus(yield* listFits(keyboards, sets), set);
@@ -63,13 +65,15 @@ export function SetCard({
     >
       <Row>
         <Touchable accessibilityHint={details} {...nameButton} style={styles.nameButton}>
-          <KeyImage
-            plateKey={createUnitKey(
-              { ...getRoleColors(set.palette).accent, form: getCapForm(set.profile) },
-              initial,
-            )}
-            height={40}
-          />
+          {!isNarrow && (
+            <KeyImage
+              plateKey={createUnitKey(
+                { ...getRoleColors(set.palette).accent, form: getCapForm(set.profile) },
+                initial,
+              )}
+              height={40}
+            />
+          )}
           <Column fill>
             <Text variant="strong">{set.name}</Text>
             <Text variant="mono" color="mutedText">
