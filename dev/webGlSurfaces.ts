@@ -9,7 +9,8 @@ export function reuseWebGlContexts(canvasKit: CanvasKit): void {
     object,
     { context: GrDirectContext; surface: Surface | null }
   >();
-  canvasKit.MakeWebGLCanvasSurface = (canvas: HTMLCanvasElement) => {
+
+  function createSurface(canvas: HTMLCanvasElement): Surface | null {
     const previous = resourcesByCanvas.get(canvas);
     const context =
       previous?.context ?? canvasKit.MakeWebGLContext(canvasKit.GetWebGLContext(canvas));
@@ -23,5 +24,7 @@ export function reuseWebGlContexts(canvasKit: CanvasKit): void {
     previous?.surface?.delete();
     resourcesByCanvas.set(canvas, { context, surface });
     return surface;
-  };
+  }
+
+  canvasKit.MakeWebGLCanvasSurface = createSurface;
 }

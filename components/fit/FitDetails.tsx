@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SetListControls } from '@/components/toggle/SetListControls';
 import { useSetFilter } from '@/components/toggle/useSetFilter';
@@ -125,6 +126,7 @@ export const FitDetails = memo(function FitDetails({
   );
   return (
     <CardList
+      renderScrollComponent={KeyboardAwareScrollView}
       data={items}
       keyExtractor={(item) => tab + ('position' in item ? item.positionId : item.id)}
       getItemType={() => tab}

@@ -37,6 +37,7 @@ export function FitView({ fit, banner, primaryAction }: FitViewProps): ReactElem
 
   return (
     <PlateScreen
+      hidesPlateWhileTyping
       header={
         <Header
           title={keyboard.name}

@@ -17,7 +17,7 @@ const DIMENSION_X = 74;
 const VERTICAL_PADDING = 20;
 /** Leaves room for the labels beside a low-profile cap. */
 const MIN_HEIGHT_MM = 7;
-const PLATE_INK = WORKBENCH_COLORS.dark;
+const DIAGRAM_COLORS = WORKBENCH_COLORS.dark;
 
 interface DimensionLineProps {
   side: -1 | 1;
@@ -63,7 +63,7 @@ export function HeightDiagram({ result, targetProfile }: HeightDiagramProps): Re
   const capHeightMm = cap ? getProfileRow(sourceSet.profile, cap.row).heightMm : 0;
   const height =
     Math.max(targetHeightMm, capHeightMm, MIN_HEIGHT_MM) * POINTS_PER_MM + 2 * VERTICAL_PADDING;
-  const stateColor = PLATE_INK[STATE_COLOR_NAMES[state]];
+  const stateColor = DIAGRAM_COLORS[STATE_COLOR_NAMES[state]];
   return (
     <View aria-hidden style={getPlateStyle(useTheme())}>
       <Svg
@@ -71,7 +71,7 @@ export function HeightDiagram({ result, targetProfile }: HeightDiagramProps): Re
         height={height * 1.15}
         viewBox={`-155 ${VERTICAL_PADDING - height} 310 ${height}`}
       >
-        <Path d="M-140 0.5H140" stroke={PLATE_INK.controlBorder} />
+        <Path d="M-140 0.5H140" stroke={DIAGRAM_COLORS.controlBorder} />
         <G transform={`scale(${POINTS_PER_MM})`} strokeLinejoin="round">
           {cap && (
             <Path
@@ -82,7 +82,7 @@ export function HeightDiagram({ result, targetProfile }: HeightDiagramProps): Re
           <Path
             d={formatCapSidePath(targetProfile, position.row, -CAP_DEPTH_MM / 2)}
             fill="none"
-            stroke={PLATE_INK.text}
+            stroke={DIAGRAM_COLORS.text}
             strokeWidth={0.25}
             strokeDasharray="0.8 0.6"
           />
@@ -99,7 +99,7 @@ export function HeightDiagram({ result, targetProfile }: HeightDiagramProps): Re
           side={-1}
           caption="Target"
           heightMm={targetHeightMm}
-          color={PLATE_INK.text}
+          color={DIAGRAM_COLORS.text}
         />
         {cap && <DimensionLine side={1} caption="Cap" heightMm={capHeightMm} color={stateColor} />}
       </Svg>

@@ -47,7 +47,7 @@ export const SlackSlider = memo(function SlackSlider({
     );
   }
 
-  function dragTo(tenths: number): void {
+  function previewTenths(tenths: number): void {
     if (tenths === slackTenths) return;
     setDraggedTenths(tenths);
     previewSlack(tenths / 10);
@@ -65,7 +65,7 @@ export const SlackSlider = memo(function SlackSlider({
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-      .onUpdate(({ x }) => dragTo(getTenthsAt(x)))
+      .onUpdate(({ x }) => previewTenths(getTenthsAt(x)))
       .onEnd(({ x }) => commitTenths(getTenthsAt(x))),
     Gesture.Tap()
       .runOnJS(true)

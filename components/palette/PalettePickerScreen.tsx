@@ -57,7 +57,7 @@ export function PalettePickerScreen(): ReactElement {
     [setValue],
   );
   const photoState = usePhoto((picked) =>
-    START_POINTS.forEach((point, index) => setColor(index, picked.sampleAt(point).meanColor)),
+    START_POINTS.forEach((point, index) => setColor(index, picked.samplePoint(point).meanColor)),
   );
   const { photo, pickStatus, pickPhoto } = photoState;
 

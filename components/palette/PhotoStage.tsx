@@ -40,7 +40,7 @@ export function PhotoStage({ photo, colors, onSample }: PhotoStageProps): ReactE
   const samplePin = useDragThrottle(
     useCallback(
       (pinIndex: number, point: Point) => {
-        const nextSample = photo.sampleAt(point);
+        const nextSample = photo.samplePoint(point);
         setSample(nextSample);
         onSample(pinIndex, nextSample.meanColor);
       },
@@ -48,13 +48,13 @@ export function PhotoStage({ photo, colors, onSample }: PhotoStageProps): ReactE
     ),
   );
 
-  function grabPin(pinIndex: number): void {
+  function startPinDrag(pinIndex: number): void {
     setSelectedIndex(pinIndex);
-    setSample(photo.sampleAt(points.get()[pinIndex]));
+    setSample(photo.samplePoint(points.get()[pinIndex]));
     setIsDragging(true);
   }
 
-  function releasePin(): void {
+  function endPinDrag(): void {
     samplePin.flush();
     setIsDragging(false);
   }
@@ -85,9 +85,9 @@ export function PhotoStage({ photo, colors, onSample }: PhotoStageProps): ReactE
                 isSelected={index === selectedIndex}
                 points={points}
                 stageSize={stageSize}
-                onGrab={grabPin}
+                onDragStart={startPinDrag}
                 onMove={samplePin}
-                onRelease={releasePin}
+                onDragEnd={endPinDrag}
               />
             ))}
             {isDragging && sample && (

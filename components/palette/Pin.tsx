@@ -20,9 +20,9 @@ interface PinProps {
   isSelected: boolean;
   points: SharedValue<Point[]>;
   stageSize: Size;
-  onGrab(index: number): void;
+  onDragStart(index: number): void;
   onMove(index: number, point: Point): void;
-  onRelease(): void;
+  onDragEnd(): void;
 }
 
 /** Follows the finger on the UI thread, and reports to the JS thread for sampling. */
@@ -32,20 +32,20 @@ export function Pin({
   isSelected,
   points,
   stageSize: { width, height },
-  onGrab,
+  onDragStart,
   onMove,
-  onRelease,
+  onDragEnd,
 }: PinProps): ReactElement {
-  const grabOffset = useSharedValue<Point>({ x: 0, y: 0 });
+  const dragOffset = useSharedValue<Point>({ x: 0, y: 0 });
   const pan = Gesture.Pan()
     .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
       const { x, y } = points.get()[index];
-      grabOffset.set({ x: x - absoluteX / width, y: y - absoluteY / height });
-      scheduleOnRN(onGrab, index);
+      dragOffset.set({ x: x - absoluteX / width, y: y - absoluteY / height });
+      scheduleOnRN(onDragStart, index);
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
-      const { x, y } = grabOffset.get();
+      const { x, y } = dragOffset.get();
       const movedPoints = movePin(points.get(), index, {
         x: x + absoluteX / width,
         y: y + absoluteY / height,
@@ -54,7 +54,7 @@ export function Pin({
       scheduleOnRN(onMove, index, movedPoints[index]);
     })
     .onFinalize(() => {
-      scheduleOnRN(onRelease);
+      scheduleOnRN(onDragEnd);
     });
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = points.get()[index];

@@ -1,9 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
-import { DEFAULT_VIEWPORT, zoomViewport } from '@/services/plate/viewport';
+import { DEFAULT_VIEWPORT, panViewport, zoomViewport } from '@/services/plate/viewport';
 import type { Point } from '@/types/geometry';
 import type { PlateDrawing } from '@/types/plate';
 
@@ -38,7 +38,12 @@ export function LivePlate({
 }: LivePlateProps): ReactElement {
   const { drawing } = keysProps;
   const { bounds } = drawing;
-  const [viewport, setViewport] = useState(DEFAULT_VIEWPORT);
+  const [requestedViewport, setViewport] = useState(DEFAULT_VIEWPORT);
+  // Clamped again here because the board can shrink while it is zoomed.
+  const viewport = useMemo(
+    () => panViewport(requestedViewport, { x: 0, y: 0 }, bounds),
+    [requestedViewport, bounds],
+  );
   const isZoomed = viewport.zoom > 1;
   const aspectRatio = hasFixedHeight
     ? MIN_ASPECT_RATIO

@@ -10,8 +10,6 @@ export interface PlateFrameProps {
   drawing: PlateDrawing;
   /** Fixes the frame's shape; the drawing is then centred in it. */
   aspectRatio?: number;
-  /** Caps the points per key unit. */
-  maxUnitSize?: number;
   children(unitSize: number): ReactNode;
 }
 
@@ -27,12 +25,11 @@ export function getPlateStyle({ colors }: Theme): ViewStyle {
 export function PlateFrame({
   drawing: { bounds },
   aspectRatio = bounds.width / bounds.height,
-  maxUnitSize = Infinity,
   children,
 }: PlateFrameProps): ReactElement {
   const styles = useStyles();
   const [width, handleLayout] = useMeasuredWidth();
-  const unitSize = Math.min(width / bounds.width, width / aspectRatio / bounds.height, maxUnitSize);
+  const unitSize = Math.min(width / bounds.width, width / aspectRatio / bounds.height);
   return (
     <View onLayout={handleLayout} style={[styles.plate, { aspectRatio }]}>
       {width > 0 && children(unitSize)}

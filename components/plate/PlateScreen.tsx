@@ -10,12 +10,20 @@ import { Screen, type ScreenProps } from '@/components/ui/Screen';
 interface PlateScreenProps extends ScreenProps {
   /** Stays in view while `children` scroll: above them, or beside them in a wide window. */
   pinned: ReactNode;
+  /** Gives the plate's room to `children` while the on-screen keyboard is open. */
+  hidesPlateWhileTyping?: boolean;
 }
 
-export function PlateScreen({ pinned, children, ...screenProps }: PlateScreenProps): ReactElement {
+export function PlateScreen({
+  pinned,
+  hidesPlateWhileTyping,
+  children,
+  ...screenProps
+}: PlateScreenProps): ReactElement {
   const { isWide, isShort } = useWindowClass();
+  const isTyping = useKeyboardState((state) => state.isVisible);
   // A short window cannot show the plate, a focused field and the on-screen keyboard together.
-  const isPinnedHidden = useKeyboardState((state) => state.isVisible) && isShort && !isWide;
+  const isPinnedHidden = isTyping && !isWide && (isShort || hidesPlateWhileTyping);
   return (
     <Screen {...screenProps} maxWidth={isWide ? WIDE_CONTENT_WIDTH : undefined}>
       <View style={[styles.fill, isWide && styles.columns]}>
@@ -34,6 +42,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   pinned: { paddingHorizontal: SCREEN_PADDING },
-  pinnedColumn: { flex: 1.8, paddingTop: 8 },
+  pinnedColumn: { flex: 1.8, justifyContent: 'center', paddingBottom: 24 },
   hidden: { height: 0, overflow: 'hidden' },
 });

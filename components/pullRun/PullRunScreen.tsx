@@ -39,7 +39,7 @@ function PullRunView({ fit }: { fit: Fit }): ReactElement {
       listRef.current?.scrollToItem({ item: nextStep, animated: !isMotionReduced });
   }
 
-  function startOver(): void {
+  function restartRun(): void {
     setIsConfirming(false);
     clearProgress();
     listRef.current?.scrollToTop();
@@ -97,7 +97,7 @@ function PullRunView({ fit }: { fit: Fit }): ReactElement {
           message="Every tick on this keyboard’s run is cleared."
           confirmTitle="Clear ticks"
           onCancel={() => setIsConfirming(false)}
-          onConfirm={startOver}
+          onConfirm={restartRun}
         />
       )}
     </PlateScreen>

@@ -32,7 +32,7 @@ export function LoadFailureScreen({ failure, onRetry }: LoadFailureScreenProps):
     setErrorMessage('It still can’t be read.');
   }
 
-  async function startFresh(): Promise<void> {
+  async function resetFailedParts(): Promise<void> {
     setIsConfirming(false);
     try {
       await failure.resetFailedParts();
@@ -64,7 +64,7 @@ export function LoadFailureScreen({ failure, onRetry }: LoadFailureScreenProps):
           message={`Capwright will open without your ${partNames}, and keep everything else. Whatever can be read is first copied aside on this phone.`}
           confirmTitle="Start fresh"
           onCancel={() => setIsConfirming(false)}
-          onConfirm={startFresh}
+          onConfirm={resetFailedParts}
         />
       )}
     </Screen>

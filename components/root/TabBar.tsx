@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { createStyleHook, useTheme } from '@/components/theme/theme';
 import { Row } from '@/components/ui/Flex';
-import { MAX_BAR_FONT_SCALE } from '@/components/ui/Header';
-import { Text } from '@/components/ui/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 import { TabIcon, type TabName } from './TabIcon';

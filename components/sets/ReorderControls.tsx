@@ -33,14 +33,14 @@ export function ReorderControls({
   const startDrag = useReorderableDrag();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  function moveBy(offset: -1 | 1): void {
+  function moveSetBy(offset: -1 | 1): void {
     const toIndex = index + offset;
     if (toIndex < 0 || toIndex >= setCount) return;
     moveSet(index, toIndex);
     device.announceMessage(`${name} is now ${toIndex + 1} of ${setCount}`);
   }
 
-  function liftCard(): void {
+  function beginReorder(): void {
     device.playHaptic('light');
     startDrag();
   }
@@ -54,14 +54,14 @@ export function ReorderControls({
             color="accent"
             label={`Move ${name} up`}
             disabled={index === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => moveSetBy(-1)}
           />
           <IconButton
             icon="arrow-down"
             color="accent"
             label={`Move ${name} down`}
             disabled={index === setCount - 1}
-            onPress={() => moveBy(1)}
+            onPress={() => moveSetBy(1)}
           />
         </>
       ) : (
@@ -74,10 +74,10 @@ export function ReorderControls({
         aria-expanded={isExpanded}
         accessibilityActions={MOVE_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          moveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+          moveSetBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
         }
         delayLongPress={DRAG_DELAY_MS}
-        onLongPress={liftCard}
+        onLongPress={beginReorder}
         onPress={() => setIsExpanded(!isExpanded)}
       />
     </Row>

@@ -20,7 +20,7 @@ export function HandOverSheet({
 }): ReactElement {
   const buttonTitle = order.index < SHOP_ORDERS.length ? 'Next customer' : 'Close up for the day';
 
-  function returnToCounter(): void {
+  function returnToShop(): void {
     onClose();
     router.dismissTo('/shop');
   }
@@ -28,8 +28,8 @@ export function HandOverSheet({
   return (
     <Sheet
       title="Handed over"
-      footer={<Button title={buttonTitle} onPress={returnToCounter} />}
-      onClose={returnToCounter}
+      footer={<Button title={buttonTitle} onPress={returnToShop} />}
+      onClose={returnToShop}
     >
       <CustomerHeading order={order}>
         <Stamp isAnimated />

@@ -23,7 +23,7 @@ export function OrderScreen(): ReactElement {
     device.announceMessage('The order is reset');
   }
 
-  function handOver(): void {
+  function submitOrder(): void {
     completeOrder();
     device.playHaptic('success');
     setOpenSheet('HAND_OVER');
@@ -47,7 +47,7 @@ export function OrderScreen(): ReactElement {
             grow
             title="Hand it over"
             disabled={!isOrderSolved(order, fit)}
-            onPress={handOver}
+            onPress={submitOrder}
           />
         }
       />

@@ -19,11 +19,11 @@ export function Stamp({ isAnimated }: { isAnimated?: boolean }): ReactElement {
     () => scale.set(withTiming(1, { duration: SHORT_DURATION_MS, easing: Easing.cubic })),
     [scale],
   );
-  const landingStyle = useAnimatedStyle(() => ({
+  const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: '-11deg' }, { scale: scale.get() }],
   }));
   return (
-    <Animated.View style={[styles.outerFrame, landingStyle]}>
+    <Animated.View style={[styles.outerFrame, animatedStyle]}>
       <Text variant="button" color="accent" allowFontScaling={false} style={styles.word}>
         Done
       </Text>

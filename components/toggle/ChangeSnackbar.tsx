@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { countResults } from '@/services/fit/fitCounts';
-import { formatCount } from '@/services/text/format';
 import { useCollection } from '@/stores/collectionContext';
 import { listFits } from '@/stores/fitCache';
 import { useBackgroundResult } from '@/stores/useBackgroundResult';

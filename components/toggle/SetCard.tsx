@@ -85,7 +85,7 @@ export function SetCard({
         <SetSwitch key={set.id} set={set} hint={status?.previewText} onSwitch={onSwitch} />
       </Row>
       {keyboards.length > 0 && (
-        <Row gap={12} align="flex-start" justify="space-between" style={styles.status}>
+        <Row accessible gap={12} align="flex-start" justify="space-between" style={styles.status}>
           <Text variant="detail">{status?.supplyText}</Text>
           <Text variant="detail" color="mutedText" align="right" style={styles.preview}>
             {status?.previewText}

@@ -19,13 +19,7 @@ export function PendingTag(): ReactElement {
 export function VerdictTag({ verdict, isLink }: VerdictTagProps): ReactElement {
   if (!verdict) return <PendingTag />;
   const state = verdict.kind === 'JUDGED' ? getOverallState(verdict.counts) : null;
-  return (
-    <StatusTag
-      text={formatVerdict(verdict)}
-      state={state}
-      trailingIcon={isLink ? 'arrow-right' : undefined}
-    />
-  );
+  return <StatusTag text={formatVerdict(verdict)} state={state} isLink={isLink} />;
 }
 
 const useStyles = createStyleHook(({ colors, radius }) => ({

@@ -6,10 +6,7 @@ import { SCREEN_PADDING } from '@/components/theme/metrics';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
-import { Text } from './Text';
-
-/** Bars stay compact under large text, as the platforms' own do. */
-export const MAX_BAR_FONT_SCALE = 1.3;
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 
 interface HeaderProps {
   title: string;

@@ -23,7 +23,6 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const columnStyle = [styles.column, { maxWidth }];
   const paddingBottom = isInTabs || footer ? 0 : insets.bottom;
   return (
     <View
@@ -37,13 +36,13 @@ export function Screen({
         },
       ]}
     >
-      <View style={[columnStyle, styles.body]}>
+      <View style={[styles.column, styles.body, { maxWidth }]}>
         {header}
         {children}
       </View>
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-          <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       )}
     </View>
@@ -55,5 +54,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   column: { width: '100%', alignSelf: 'center' },
   body: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.divider },
-  footerContent: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 10, gap: 8 },
+  footerContent: {
+    maxWidth: READABLE_WIDTH,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 10,
+    gap: 8,
+  },
 }));

@@ -5,7 +5,7 @@ import { createStyleHook } from '@/components/theme/theme';
 
 import type { ChoiceProps } from './ChoiceGroup';
 import { Row } from './Flex';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
@@ -35,11 +35,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
           >
             <View style={[styles.face, isSelected && styles.selectedFace]}>
-              <Text variant="label" color={color}>
+              <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color={color}>
                 {title}
               </Text>
               {count !== undefined && (
-                <Text variant="mono" color={color}>
+                <Text variant="mono" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color={color}>
                   {count}
                 </Text>
               )}

@@ -18,20 +18,25 @@ interface StatusTagProps {
   text: string;
   /** Null for a status that is not a fit state. */
   state: FitState | null;
-  trailingIcon?: IconName;
+  /** Adds an arrow, for a tag inside a button that carries its text. */
+  isLink?: boolean;
 }
 
-export function StatusTag({ text, state, trailingIcon }: StatusTagProps): ReactElement {
+export function StatusTag({ text, state, isLink }: StatusTagProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = state ? STATE_COLOR_NAMES[state] : 'mutedText';
   return (
-    <Row gap={5} style={[styles.tag, { backgroundColor: colors[color] + TINT_ALPHA_HEX }]}>
+    <Row
+      accessible={!isLink}
+      gap={5}
+      style={[styles.tag, { backgroundColor: colors[color] + TINT_ALPHA_HEX }]}
+    >
       <Icon name={state ? STATE_ICONS[state] : 'slash'} color={color} size={14} />
       <Text variant="label" color={color}>
         {text}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={color} size={14} />}
+      {isLink && <Icon name="arrow-right" color={color} size={14} />}
     </Row>
   );
 }

@@ -6,6 +6,8 @@ import { useTheme } from '@/components/theme/theme';
 import type { Typography } from '@/components/theme/typography';
 
 export const MAX_FONT_SCALE = 2;
+/** Bars stay compact under large text, as the platforms' own do. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof Typography;
