@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { createRootComponent } from './createRootComponent';
 import { phoneDevice } from './services/device/phoneDevice';
-import { holdSplashScreen } from './services/device/splashScreen';
+import { preventSplashAutoHide } from './services/device/splashScreen';
 
-holdSplashScreen();
+preventSplashAutoHide();
 registerRootComponent(createRootComponent(phoneDevice));

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { countCaps } from '@/services/catalog/caps';
 import { getKit, KITS } from '@/services/catalog/kits';
-import { tallyCaps } from '@/services/catalog/kitSelection';
+import { countCapsBySpec } from '@/services/catalog/kitSelection';
 import { listUsableSets } from '@/services/fit/computeFit';
 import { memoizeWeak } from '@/services/memoizeWeak';
 import type { CapSpec, KitType } from '@/types/catalog';
@@ -15,11 +15,11 @@ export interface KitSubset {
   capCount: number;
 }
 
-const getCapTally = memoizeWeak(tallyCaps);
+const getCapCounts = memoizeWeak(countCapsBySpec);
 
-function holdsEveryCap(caps: readonly CapSpec[], requiredCaps: readonly CapSpec[]): boolean {
-  const counts = getCapTally(caps);
-  for (const [key, requiredCount] of getCapTally(requiredCaps)) {
+function containsAllCaps(caps: readonly CapSpec[], requiredCaps: readonly CapSpec[]): boolean {
+  const counts = getCapCounts(caps);
+  for (const [key, requiredCount] of getCapCounts(requiredCaps)) {
     if ((counts.get(key) ?? 0) < requiredCount) return false;
   }
   return true;
@@ -28,7 +28,7 @@ function holdsEveryCap(caps: readonly CapSpec[], requiredCaps: readonly CapSpec[
 /** A kit is owned only if a usable set of the keyboard's profile still holds every cap of it. */
 export function listUnownedKits({ keyboard, sets }: Fit): KitType[] {
   const ownSets = listUsableSets(keyboard, sets).filter((set) => set.profile === keyboard.profile);
-  return KITS.filter((kit) => !ownSets.some((set) => holdsEveryCap(set.caps, kit.caps))).map(
+  return KITS.filter((kit) => !ownSets.some((set) => containsAllCaps(set.caps, kit.caps))).map(
     (kit) => kit.kitType,
   );
 }

@@ -12,7 +12,7 @@ export function listSelectedKits(caps: readonly CapDraft[]): KitType[] {
 }
 
 /** Total counts of `caps` by row, size and legend. */
-export function tallyCaps(caps: readonly CapSpec[]): Map<string, number> {
+export function countCapsBySpec(caps: readonly CapSpec[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { row, widthU, shape, legend, count } of caps) {
     const key = `${row}|${widthU}|${shape}|${getLegendKey(legend)}`;
@@ -23,7 +23,9 @@ export function tallyCaps(caps: readonly CapSpec[]): Map<string, number> {
 
 export function isKitEdited(caps: readonly CapDraft[], kitType: KitType): boolean {
   const kitCaps = caps.filter((cap) => cap.kitType === kitType);
-  return kitCaps.length > 0 && !isEqual(tallyCaps(kitCaps), tallyCaps(getKit(kitType).caps));
+  return (
+    kitCaps.length > 0 && !isEqual(countCapsBySpec(kitCaps), countCapsBySpec(getKit(kitType).caps))
+  );
 }
 
 /** Adds and removes kits to match `kitTypes`. Kits that stay keep their edits; single caps stay. */

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 
-export function holdSplashScreen(): void {
+export function preventSplashAutoHide(): void {
   void SplashScreen.preventAutoHideAsync();
 }
 

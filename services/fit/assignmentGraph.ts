@@ -1,10 +1,10 @@
 import {
-  findOtherLegendOffer,
-  findOwnLegendOffer,
+  findOtherLegendOption,
+  findOwnLegendOption,
   getOtherLegendCost,
   getOwnLegendCost,
-  type CapOffer,
-} from './capOffers';
+  type CapOption,
+} from './capOptions';
 import type { PoolCap } from './capPool';
 import type { Candidates, FitKey } from './fitKeys';
 
@@ -17,7 +17,7 @@ export interface Edge {
 export interface ClassNode {
   candidates: Candidates;
   edges: Edge[];
-  offer: CapOffer;
+  option: CapOption;
   /** The lowest offset at which the current search has relaxed `edges`. */
   relaxedOffset: number;
 }
@@ -28,7 +28,7 @@ export interface KeyNode {
   classNode: ClassNode;
   /** Edges to the caps with this key's legend. */
   edges: Edge[];
-  offer: CapOffer;
+  option: CapOption;
   matchedEdge: Edge | null;
   potential: number;
   distance: number;
@@ -63,7 +63,7 @@ export function createAssignmentGraph(keys: FitKey[]): AssignmentGraph {
     const classNode = classNodes.get(candidates) ?? {
       candidates,
       edges: [],
-      offer: findOtherLegendOffer(candidates),
+      option: findOtherLegendOption(candidates),
       relaxedOffset: Infinity,
     };
     classNodes.set(candidates, classNode);
@@ -72,7 +72,7 @@ export function createAssignmentGraph(keys: FitKey[]): AssignmentGraph {
       index,
       classNode,
       edges: [],
-      offer: findOwnLegendOffer(key),
+      option: findOwnLegendOption(key),
       matchedEdge: null,
       potential: 0,
       distance: 0,
@@ -84,17 +84,17 @@ export function createAssignmentGraph(keys: FitKey[]): AssignmentGraph {
 }
 
 /** Returns the key's cheapest unused cap, searching again only if the last one was used up. */
-export function getCheapestOffer(keyNode: KeyNode): CapOffer {
+export function getCheapestOption(keyNode: KeyNode): CapOption {
   const { classNode } = keyNode;
-  if (keyNode.offer.cap?.freeCount === 0) keyNode.offer = findOwnLegendOffer(keyNode.key);
-  if (classNode.offer.cap?.freeCount === 0)
-    classNode.offer = findOtherLegendOffer(classNode.candidates);
-  return keyNode.offer.cost < classNode.offer.cost ? keyNode.offer : classNode.offer;
+  if (keyNode.option.cap?.freeCount === 0) keyNode.option = findOwnLegendOption(keyNode.key);
+  if (classNode.option.cap?.freeCount === 0)
+    classNode.option = findOtherLegendOption(classNode.candidates);
+  return keyNode.option.cost < classNode.option.cost ? keyNode.option : classNode.option;
 }
 
 /** Takes `owner`'s cheapest cap from the pool, connects it to every key it suits, and returns `owner`'s edge. */
 export function addCapNode(graph: AssignmentGraph, owner: KeyNode): Edge {
-  const { cap, cost: ownerCost } = getCheapestOffer(owner);
+  const { cap, cost: ownerCost } = getCheapestOption(owner);
   const capNode: CapNode = {
     cap,
     owner,

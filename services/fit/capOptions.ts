@@ -5,12 +5,12 @@ import { MISSING_COST } from './costs';
 import type { Candidates, FitKey } from './fitKeys';
 
 /** An unused cap and its cost on a key. A null `cap` leaves the key MISSING. */
-export interface CapOffer {
+export interface CapOption {
   cap: PoolCap | null;
   cost: number;
 }
 
-const MISSING_OFFER: CapOffer = { cap: null, cost: MISSING_COST };
+const MISSING_OPTION: CapOption = { cap: null, cost: MISSING_COST };
 
 /** The cost of `cap` on a key that has its legend. */
 export function getOwnLegendCost({ matchesByGroupIndex }: Candidates, cap: PoolCap): number {
@@ -28,24 +28,24 @@ export function getOtherLegendCost(
   return (cap.legendKey === BLANK_LEGEND_KEY ? costs.blank : costs.standIn) + cap.rank;
 }
 
-export function findOwnLegendOffer({ candidates, legendKey }: FitKey): CapOffer {
-  let offer = MISSING_OFFER;
+export function findOwnLegendOption({ candidates, legendKey }: FitKey): CapOption {
+  let option = MISSING_OPTION;
   for (const { group, costs } of candidates.matches) {
-    if (costs.ownLegend > offer.cost) break;
+    if (costs.ownLegend > option.cost) break;
     const cap = findFreeCap(group, legendKey);
     const cost = cap ? getOwnLegendCost(candidates, cap) : Infinity;
-    if (cost < offer.cost) offer = { cap, cost };
+    if (cost < option.cost) option = { cap, cost };
   }
-  return offer;
+  return option;
 }
 
-export function findOtherLegendOffer(candidates: Candidates): CapOffer {
-  let offer = MISSING_OFFER;
+export function findOtherLegendOption(candidates: Candidates): CapOption {
+  let option = MISSING_OPTION;
   for (const { group, costs } of candidates.matches) {
-    if (costs.blank > offer.cost) break;
+    if (costs.blank > option.cost) break;
     const cap = findSubstituteCap(group);
     const cost = getOtherLegendCost(candidates, cap);
-    if (cost < offer.cost) offer = { cap, cost };
+    if (cost < option.cost) option = { cap, cost };
   }
-  return offer;
+  return option;
 }

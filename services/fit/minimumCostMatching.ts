@@ -1,6 +1,6 @@
 import {
   addCapNode,
-  getCheapestOffer,
+  getCheapestOption,
   matchEdge,
   type AssignmentGraph,
   type CapNode,
@@ -42,7 +42,7 @@ function visitKeyNode(search: PathSearch, keyNode: KeyNode, distance: number): v
   keyNode.distance = distance;
   search.visitedKeyNodes.push(keyNode);
   const offset = distance - keyNode.potential;
-  const exitDistance = offset + getCheapestOffer(keyNode).cost;
+  const exitDistance = offset + getCheapestOption(keyNode).cost;
   if (exitDistance < search.length) {
     search.length = exitDistance;
     search.lastKeyNode = keyNode;

@@ -63,7 +63,7 @@ function hasKeySize(cap: CapSpec, position: Position): boolean {
 /** The smallest kit with a cap for `position`, preferring one that has the key's legend. */
 function findKitForKey(fit: Fit, position: Position): KitType | undefined {
   const target = createFitTarget(fit.keyboard, fit.slackMm);
-  const offers = KITS.flatMap(({ kitType, caps }) =>
+  const options = KITS.flatMap(({ kitType, caps }) =>
     caps
       .filter((cap) => hasKeySize(cap, position))
       .flatMap((cap) => {
@@ -78,7 +78,7 @@ function findKitForKey(fit: Fit, position: Position): KitType | undefined {
         };
       }),
   );
-  return sortBy(offers, ['isStandIn', 'isNeighbour', 'capCount']).at(0)?.kitType;
+  return sortBy(options, ['isStandIn', 'isNeighbour', 'capCount']).at(0)?.kitType;
 }
 
 export function describeKitRemedy(fit: Fit, position: Position): string {

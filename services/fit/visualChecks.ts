@@ -5,16 +5,16 @@ export interface VisualCheck {
   text: string;
 }
 
-const VISUAL_CHECKS: (VisualCheck & { appliesTo(fit: Fit): boolean })[] = [
+const VISUAL_CHECKS: (VisualCheck & { matchesFit(fit: Fit): boolean })[] = [
   {
     title: '6U spacebar stem',
     text: 'Its middle stem may be centred or offset. Compare the underside of the new bar with the old one.',
-    appliesTo: ({ positions }) => positions.some(({ widthU }) => widthU === 6),
+    matchesFit: ({ positions }) => positions.some(({ widthU }) => widthU === 6),
   },
   {
     title: 'North-facing switches',
     text: 'If the LED sits at the back of each switch, Cherry-profile caps can touch the housing. Try a home-row cap first.',
-    appliesTo: ({ keyboard, results }) =>
+    matchesFit: ({ keyboard, results }) =>
       keyboard.stem === 'MX' &&
       (keyboard.profile === 'CHERRY' ||
         results.some(({ sourceSet }) => sourceSet?.profile === 'CHERRY')),
@@ -22,17 +22,17 @@ const VISUAL_CHECKS: (VisualCheck & { appliesTo(fit: Fit): boolean })[] = [
   {
     title: 'National legends',
     text: 'ISO kits are printed for one country or another. Check the letters and symbols of your language.',
-    appliesTo: ({ keyboard, positions }) =>
+    matchesFit: ({ keyboard, positions }) =>
       keyboard.standard === 'ISO' || positions.some(({ shape }) => shape === 'ISO_ENTER'),
   },
   {
     title: 'Choc spacing',
     text: 'Many Choc boards set their keys closer together than MX boards. Caps made for MX spacing will rub there.',
-    appliesTo: ({ keyboard }) => keyboard.stem === 'CHOC',
+    matchesFit: ({ keyboard }) => keyboard.stem === 'CHOC',
   },
 ];
 
 /** What sizes cannot tell about `fit`. */
 export function listVisualChecks(fit: Fit): VisualCheck[] {
-  return VISUAL_CHECKS.filter((check) => check.appliesTo(fit));
+  return VISUAL_CHECKS.filter((check) => check.matchesFit(fit));
 }

@@ -34,7 +34,7 @@ export interface PhotoSample {
 export interface PhotoSampler extends Size {
   previewUri: string;
   /** `point` is in fractions of the photo's width and height. */
-  sampleAt(point: Point): PhotoSample;
+  samplePoint(point: Point): PhotoSample;
   dispose(): void;
 }
 
@@ -114,7 +114,7 @@ export function createPhotoSampler(skia: SkiaApi, encodedBytes: Uint8Array): Pho
   return {
     ...size,
     previewUri,
-    sampleAt: (point) => sampleImage(image, point),
+    samplePoint: (point) => sampleImage(image, point),
     dispose: () => image.dispose(),
   };
 }

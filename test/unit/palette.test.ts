@@ -16,7 +16,8 @@ beforeAll(async () => {
   ({ skia } = await createNodePainter());
 });
 
-const sampleColor = (bytes, x, y) => createPhotoSampler(skia, bytes).sampleAt({ x, y }).meanColor;
+const sampleColor = (bytes, x, y) =>
+  createPhotoSampler(skia, bytes).samplePoint({ x, y }).meanColor;
 
 // Red grows by 10 a column and green by 20 a row. The one blue pixel shows the area's size.
 const GRADIENT_PNG = encodePng(21, 11, (x, y) => [x * 10, y * 20, x === 12 && y === 7 ? 250 : 0]);
