@@ -29,7 +29,7 @@ const getVerdictCaches = memoizeWeak((_caps: readonly Cap[]) =>
 );
 
 /** Keyed by `set.caps` rather than `set`, so that a toggle keeps the verdict cached. */
-export function getVerdict(keyboard: Keyboard, set: KeycapSet): Verdict {
+function getVerdict(keyboard: Keyboard, set: KeycapSet): Verdict {
   const verdicts = getVerdictCaches(set.caps)(keyboard);
   return (verdicts[`${set.profile}|${set.stem}`] ??= computeVerdict(keyboard, set));
 }

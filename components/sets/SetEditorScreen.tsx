@@ -26,8 +26,10 @@ import { MAX_CAP_LINE_COUNT, MAX_SET_COUNT } from '@/types/limits';
 
 import { CapsSection } from './CapsSection';
 import { DraftVerdicts } from './DraftVerdicts';
+import { KitShortcuts } from './KitShortcuts';
 import { KitsSection } from './KitsSection';
 import { useSetEditor } from './setEditorContext';
+import { useKitSelection } from './useKitSelection';
 
 function closeEditor(): void {
   navigateBack('/sets');
@@ -77,6 +79,7 @@ export function SetEditorScreen(): ReactElement {
     leaveScreen(closeEditor);
   }
 
+  const kitSelection = useKitSelection(caps, changeCaps);
   const subtitle = joinDetails([
     formatProfileAndStem({ profile, stem }),
     formatCount(countCaps(caps), 'cap'),
@@ -108,13 +111,14 @@ export function SetEditorScreen(): ReactElement {
     >
       <ScrollBody>
         <FormTextField control={control} name="name" label="Name" />
+        <KitShortcuts {...kitSelection} />
         <ProfileChoice
           hint="The shape of these caps, seen from the side."
           value={profile}
           onChange={changeProfile}
         />
         <StemChoice value={stem} onChange={(nextStem) => setValue('stem', nextStem)} />
-        <KitsSection caps={caps} onChange={changeCaps} />
+        <KitsSection {...kitSelection} />
         <PaletteSection
           palette={palette}
           onOpenPicker={() => router.navigate(`/set/${savedSet?.id ?? 'new'}/palette`)}
@@ -127,6 +131,7 @@ export function SetEditorScreen(): ReactElement {
           onChange={changeCaps}
         />
       </ScrollBody>
+      {kitSelection.removalPrompt}
       {leavePrompt}
     </Screen>
   );

@@ -13,7 +13,7 @@ export interface RowKey extends KeySpec {
   gapU: number;
 }
 
-/** Keys hold gaps rather than coordinates, so an edit moves later keys and its reverse moves them back. */
+/** Keys store gaps, not coordinates, so reversing an edit moves later keys back. */
 export interface KeyRow {
   row: number;
   y: number;

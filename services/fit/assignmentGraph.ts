@@ -92,7 +92,7 @@ export function getCheapestOption(keyNode: KeyNode): CapOption {
   return keyNode.option.cost < classNode.option.cost ? keyNode.option : classNode.option;
 }
 
-/** Takes `owner`'s cheapest cap from the pool, connects it to every key it suits, and returns `owner`'s edge. */
+/** Moves `owner`'s cheapest unused cap into the graph and returns `owner`'s edge to it. */
 export function addCapNode(graph: AssignmentGraph, owner: KeyNode): Edge {
   const { cap, cost: ownerCost } = getCheapestOption(owner);
   const capNode: CapNode = {

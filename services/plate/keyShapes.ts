@@ -69,10 +69,16 @@ function buildCapShapes(key: PlateKey, face: Rectangle): PlateShape[] {
   ];
 }
 
+/** Two words go on two lines of a narrow key, unless the second would run into a mark. */
+function splitLegend({ legend, widthU, mark, hasDot }: PlateKey): string[] {
+  const words = legend.split(' ');
+  if (widthU >= 1.5 || words.length !== 2) return [legend];
+  return hasDot || (mark && words[1].length > 1) ? [legend] : words;
+}
+
 function buildLegendShapes(key: PlateKey, face: Rectangle): PlateShape[] {
   if (!key.legend) return [];
-  const words = key.legend.split(' ');
-  const lines = key.widthU < 1.5 && words.length === 2 ? words : [key.legend];
+  const lines = splitLegend(key);
   const fontSize = LARGE_LEGEND.test(key.legend) ? 0.38 : 0.26;
   const isCentered = key.form === 'SPHERICAL' && !(key.mark && lines.length > 1);
   const top = isCentered && !key.mark ? (face.height - lines.length * fontSize) / 2 : 0.06;

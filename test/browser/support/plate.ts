@@ -6,7 +6,7 @@ import { decodePng, getPixelState } from '../../support/pixels';
 import { getPlate, locateKeys } from './actions';
 
 /** The labels of the keys whose pixels on screen have the fill of `state`. */
-export async function listPaintedKeys(page, keyboard, state) {
+async function listPaintedKeys(page, keyboard, state) {
   const png = decodePng(await getPlate(page).screenshot());
   return locateKeys(keyboard)
     .filter(({ x, y }) => getPixelState(png, x * png.width, y * png.height) === state)
