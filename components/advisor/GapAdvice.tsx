@@ -48,7 +48,7 @@ export function GapAdvice({ fit, onApplyFix }: GapAdviceProps): ReactElement {
           {suggestions.length === 0 && (
             <Card>
               <Text variant="heading">No new kit helps</Text>
-              <FitThumbnail fit={fit} />
+              <FitThumbnail keyboard={fit.keyboard} results={fit.results} />
               <UncoveredKeys fit={fit} results={fit.results} />
             </Card>
           )}

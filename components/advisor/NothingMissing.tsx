@@ -35,7 +35,7 @@ export function NothingMissing({ fit }: { fit: Fit }): ReactElement {
           </Text>
           <Text color="mutedText">{`${formatAnswer(counts)}.`}</Text>
         </Column>
-        <FitThumbnail fit={fit} />
+        <FitThumbnail keyboard={keyboard} results={results} />
         <StateCounts counts={counts} />
         <NameList
           title="Wrong legends"

@@ -3,6 +3,7 @@ import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SetListControls } from '@/components/toggle/SetListControls';
+import { StatusSetsProvider } from '@/components/toggle/SwitchWithStatus';
 import { useSetFilter } from '@/components/toggle/useSetFilter';
 import type { SwitchSets, UndoableActions } from '@/components/toggle/useUndoableChanges';
 import { CardList, listStyles } from '@/components/ui/CardList';
@@ -92,7 +93,6 @@ export const FitDetails = memo(function FitDetails({
     return (
       <FitSetCard
         set={item}
-        sets={sets}
         keyboard={keyboard}
         focusMode={focus?.setId === item.id ? focus.mode : null}
         onFocus={onFocus}
@@ -125,19 +125,21 @@ export const FitDetails = memo(function FitDetails({
     </>
   );
   return (
-    <CardList
-      renderScrollComponent={KeyboardAwareScrollView}
-      data={items}
-      keyExtractor={(item) => tab + ('position' in item ? item.positionId : item.id)}
-      getItemType={() => tab}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        <Column gap={10}>
-          {hasSetControls && <AddSetPrompt hasSets keyboard={keyboard} />}
-          <VisualChecks fit={shownFit} />
-        </Column>
-      }
-    />
+    <StatusSetsProvider value={sets}>
+      <CardList
+        renderScrollComponent={KeyboardAwareScrollView}
+        data={items}
+        keyExtractor={(item) => tab + ('position' in item ? item.positionId : item.id)}
+        getItemType={() => tab}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <Column gap={10}>
+            {hasSetControls && <AddSetPrompt hasSets keyboard={keyboard} />}
+            <VisualChecks fit={shownFit} />
+          </Column>
+        }
+      />
+    </StatusSetsProvider>
   );
 });

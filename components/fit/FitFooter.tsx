@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { useWindowClass } from '@/components/theme/useWindowClass';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +15,10 @@ interface FitFooterProps {
   primaryAction?: ReactNode;
 }
 
-export function FitFooter({ keyboard, primaryAction }: FitFooterProps): ReactElement {
+export const FitFooter = memo(function FitFooter({
+  keyboard,
+  primaryAction,
+}: FitFooterProps): ReactElement {
   const { openAdvisor, openPullRun, openExport } = useOfferedActions();
   const { isNarrow } = useWindowClass();
   const destinations = [
@@ -41,7 +44,7 @@ export function FitFooter({ keyboard, primaryAction }: FitFooterProps): ReactEle
       {primaryAction}
     </Row>
   );
-}
+});
 
 interface SoloFooterProps {
   set: KeycapSet;

@@ -17,7 +17,7 @@ import type { Keyboard } from '@/types/keyboard';
 
 import type { SetFocus } from './useFitPreview';
 
-interface FitSetCardProps extends Pick<SetCardProps, 'set' | 'sets' | 'onSwitch'> {
+interface FitSetCardProps extends Pick<SetCardProps, 'set' | 'onSwitch'> {
   keyboard: Keyboard;
   focusMode: SetFocus['mode'] | null;
   onFocus(focus: SetFocus | null): void;

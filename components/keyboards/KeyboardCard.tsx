@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { ProfileBadge } from '@/components/catalog/ProfileBadge';
 import { FitThumbnail } from '@/components/fit/FitThumbnail';
 import { createStyleHook } from '@/components/theme/theme';
+import { PendingTag } from '@/components/toggle/VerdictTag';
 import { getCardStyle } from '@/components/ui/Card';
 import { listStyles } from '@/components/ui/CardList';
 import { Column, Row } from '@/components/ui/Flex';
@@ -28,12 +29,13 @@ export const KeyboardCard = memo(function KeyboardCard({
   sets,
 }: KeyboardCardProps): ReactElement {
   const styles = useStyles();
-  const fit = getFit(keyboard, sets);
-  const counts = countResults(fit.results);
-  const status = formatFitStatus(counts);
+  // The first fit indexes every set, so it waits until the card has been painted.
+  const isPainted = useDeferredValue(true, false);
+  const results = isPainted ? getFit(keyboard, sets).results : undefined;
+  const counts = results && countResults(results);
   return (
     <Touchable
-      label={`${keyboard.name}, ${status}`}
+      label={counts ? `${keyboard.name}, ${formatFitStatus(counts)}` : keyboard.name}
       accessibilityHint={`${formatLayout(keyboard)}, ${formatProfileAndStem(keyboard)}`}
       onPress={() => router.navigate(`/keyboard/${keyboard.id}`)}
       style={[styles.card, listStyles.item]}
@@ -52,9 +54,13 @@ export const KeyboardCard = memo(function KeyboardCard({
           </Text>
         </Column>
       </Row>
-      <FitThumbnail fit={fit} />
+      <FitThumbnail keyboard={keyboard} results={results} />
       <Row justify="space-between">
-        <StatusTag text={status} state={getOverallState(counts)} />
+        {counts ? (
+          <StatusTag text={formatFitStatus(counts)} state={getOverallState(counts)} />
+        ) : (
+          <PendingTag />
+        )}
         <Icon name="chevron-right" color="mutedText" />
       </Row>
     </Touchable>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 
 import { PaletteStrip } from '@/components/palette/PaletteStrip';
 import { useWindowClass } from '@/components/theme/useWindowClass';
@@ -13,8 +13,9 @@ import { useBackgroundResult } from '@/stores/useBackgroundResult';
 
 import { ReorderControls } from './ReorderControls';
 
-interface OwnedSetCardProps extends Pick<SetCardProps, 'sets' | 'keyboards' | 'onSwitch'> {
-  setId: string;
+interface OwnedSetCardProps extends Pick<SetCardProps, 'set' | 'keyboards' | 'onSwitch'> {
+  index: number;
+  setCount: number;
   canReorder: boolean;
 }
 
@@ -37,25 +38,24 @@ function FittingCountTag({
   );
 }
 
-const CardContent = memo(function CardContent({
-  setId,
+export const OwnedSetCard = memo(function OwnedSetCard({
+  index,
+  setCount,
   canReorder,
   ...cardProps
 }: OwnedSetCardProps): ReactElement {
-  const { sets, keyboards } = cardProps;
-  const index = sets.findIndex(({ id }) => id === setId);
-  const set = sets[index];
+  const { set, keyboards } = cardProps;
   const { isNarrow } = useWindowClass();
   const paletteStrip = <PaletteStrip palette={set.palette} swatchSize={isNarrow ? 10 : 16} />;
   return (
     <SetCard
       {...cardProps}
       set={set}
-      nameButton={{ label: `Edit ${set.name}`, onPress: () => router.navigate(`/set/${setId}`) }}
+      nameButton={{ label: `Edit ${set.name}`, onPress: () => router.navigate(`/set/${set.id}`) }}
     >
       <FittingCountTag set={set} keyboards={keyboards} />
       {canReorder ? (
-        <ReorderControls name={set.name} index={index} setCount={sets.length}>
+        <ReorderControls name={set.name} index={index} setCount={setCount}>
           {paletteStrip}
         </ReorderControls>
       ) : (
@@ -64,8 +64,3 @@ const CardContent = memo(function CardContent({
     </SetCard>
   );
 });
-
-/** Follows `sets` at low priority, so that re-rendering every row never delays a switch. */
-export function OwnedSetCard({ sets, ...props }: OwnedSetCardProps): ReactElement {
-  return <CardContent sets={useDeferredValue(sets)} {...props} />;
-}

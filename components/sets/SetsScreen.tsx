@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { CapTrayIllustration } from '@/components/plate/illustrations';
 import { SetListControls } from '@/components/toggle/SetListControls';
+import { StatusSetsProvider } from '@/components/toggle/SwitchWithStatus';
 import { useSetFilter } from '@/components/toggle/useSetFilter';
 import { useUndoableChanges } from '@/components/toggle/useUndoableChanges';
 import { Button } from '@/components/ui/Button';
@@ -25,6 +26,7 @@ export function SetsScreen(): ReactElement {
   const { moveSet } = useCollectionActions();
   const keyboards = useCollection((collection) => collection.keyboards);
   const sets = useCollection((collection) => collection.sets);
+  const deferredSets = useDeferredValue(sets);
   const { switchSets, snackbar } = useUndoableChanges();
   const filtering = useSetFilter();
   const { filterSets } = filtering;
@@ -32,16 +34,17 @@ export function SetsScreen(): ReactElement {
   const canReorder = sets.length > 1 && visibleSets.length === sets.length;
 
   const renderCard = useCallback(
-    ({ item }: { item: KeycapSet }) => (
+    ({ item, index }: { item: KeycapSet; index: number }) => (
       <OwnedSetCard
-        setId={item.id}
-        sets={sets}
+        set={item}
+        index={index}
+        setCount={sets.length}
         keyboards={keyboards}
         canReorder={canReorder}
         onSwitch={switchSets}
       />
     ),
-    [sets, keyboards, canReorder, switchSets],
+    [sets.length, keyboards, canReorder, switchSets],
   );
 
   if (sets.length === 0) {
@@ -72,19 +75,21 @@ export function SetsScreen(): ReactElement {
   );
   return (
     <Screen isInTabs header={header}>
-      <ReorderableList
-        data={visibleSets}
-        keyExtractor={({ id }) => id}
-        renderItem={renderCard}
-        onReorder={({ from, to }) => moveSet(from, to)}
-        ListHeaderComponent={<SetListControls sets={sets} onSwitch={switchSets} {...filtering} />}
-        contentContainerStyle={listStyles.content}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
+      <StatusSetsProvider value={deferredSets}>
+        <ReorderableList
+          data={visibleSets}
+          keyExtractor={({ id }) => id}
+          renderItem={renderCard}
+          onReorder={({ from, to }) => moveSet(from, to)}
+          ListHeaderComponent={<SetListControls sets={sets} onSwitch={switchSets} {...filtering} />}
+          contentContainerStyle={listStyles.content}
+          initialNumToRender={6}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      </StatusSetsProvider>
       {snackbar}
     </Screen>
   );

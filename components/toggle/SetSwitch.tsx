@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
@@ -23,7 +23,11 @@ interface SetSwitchProps {
 }
 
 /** A keycap that slides in a slot. It reads the store itself, so it never waits for its row. */
-export function SetSwitch({ set: { id, name }, hint, onSwitch }: SetSwitchProps): ReactElement {
+export const SetSwitch = memo(function SetSwitch({
+  set: { id, name },
+  hint,
+  onSwitch,
+}: SetSwitchProps): ReactElement {
   const styles = useStyles();
   const isEnabled = useCollection(({ sets }) => sets.some((set) => set.id === id && set.enabled));
   const progress = useSharedValue(Number(isEnabled));
@@ -59,7 +63,7 @@ export function SetSwitch({ set: { id, name }, hint, onSwitch }: SetSwitchProps)
       )}
     </Pressable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8 },
