@@ -1,5 +1,6 @@
 import { formatCapId } from '@/services/catalog/caps';
 import { formatPositionId } from '@/services/layout/presets';
+import { memoizeWeak } from '@/services/memoizeWeak';
 import { KIT_TYPES, SHAPES } from '@/types/catalog';
 import type { Keyboard } from '@/types/keyboard';
 import type { KeycapSet } from '@/types/keycapSet';
@@ -8,15 +9,16 @@ import {
   capGroupRecordSchema,
   keyboardRecordSchema,
   NO_KIT_INDEX,
-  setRecordSchema,
+  setFieldsSchema,
   type CapGroupRecord,
   type KeyboardRecord,
   type SetRecord,
 } from './schemas';
 
 // Encoders parse with the schema that loading uses, so the app never writes what it cannot read.
+// Results are cached because a write encodes every record, though a change affects only one.
 
-export function encodeKeyboard(keyboard: Keyboard): KeyboardRecord {
+export const encodeKeyboard = memoizeWeak((keyboard: Keyboard): KeyboardRecord => {
   const positions = keyboard.positions?.map(({ row, x, y, widthU, shape, label }) => [
     row,
     x,
@@ -26,7 +28,7 @@ export function encodeKeyboard(keyboard: Keyboard): KeyboardRecord {
     label,
   ]);
   return keyboardRecordSchema.parse({ ...keyboard, positions });
-}
+});
 
 export function decodeKeyboard({ positions, ...keyboard }: KeyboardRecord): Keyboard {
   if (!positions) return keyboard;
@@ -45,8 +47,10 @@ export function decodeKeyboard({ positions, ...keyboard }: KeyboardRecord): Keyb
   };
 }
 
+const encodeSetFields = memoizeWeak((set: KeycapSet) => setFieldsSchema.parse(set));
+
 export function encodeSet(set: KeycapSet, capsRevision: number): SetRecord {
-  return setRecordSchema.parse({ ...set, capsRevision });
+  return { ...encodeSetFields(set), capsRevision };
 }
 
 export function encodeCapGroup(set: KeycapSet, revision: number): CapGroupRecord {

@@ -87,7 +87,7 @@ export const keyboardRecordSchema = z
   })
   .refine(({ layout, bottomRow }) => listBottomRows(layout).includes(bottomRow));
 
-export const setRecordSchema = z.object({
+export const setFieldsSchema = z.object({
   id: idSchema,
   name: z.string().min(1),
   profile: z.enum(PROFILES),
@@ -97,8 +97,9 @@ export const setRecordSchema = z.object({
     .array(z.string().regex(/^#[0-9A-F]{6}$/i))
     .refine(({ length }) => length === 0 || length === PALETTE_ROLES.length),
   createdAt: z.string(),
-  capsRevision: z.int(),
 });
+
+export const setRecordSchema = setFieldsSchema.extend({ capsRevision: z.int() });
 
 export const capGroupRecordSchema = z.object({
   setId: idSchema,

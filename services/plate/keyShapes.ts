@@ -1,3 +1,4 @@
+import { memoizeWeak } from '@/services/memoizeWeak';
 import { mixColors } from '@/services/palette/colorMath';
 import type { Rectangle } from '@/types/geometry';
 import type { KeyMark, PlateKey, PlateShape, ShapeOutline, ShapePaint } from '@/types/plate';
@@ -139,7 +140,7 @@ export function buildKeyShapes(key: PlateKey): PlateShape[] {
 }
 
 /** Keys with equal signatures have equal shapes. */
-export function getKeySignature(key: PlateKey): string {
+export const getKeySignature = memoizeWeak((key: PlateKey): string => {
   const { widthU, shape, form, fill, legendColor, outlineColor, mark, hasDot, isSelected, legend } =
     key;
   return [
@@ -154,4 +155,4 @@ export function getKeySignature(key: PlateKey): string {
     !isSelected,
     legend,
   ].join('|');
-}
+});
