@@ -59,7 +59,7 @@ export function PalettePickerScreen(): ReactElement {
   const photoState = usePhoto((picked) =>
     START_POINTS.forEach((point, index) => setColor(index, picked.samplePoint(point).meanColor)),
   );
-  const { photo, pickStatus, pickPhoto } = photoState;
+  const { photo, photoVersion, pickStatus, pickPhoto } = photoState;
 
   /** A saved set gets the palette at once. The rest of its draft stays unsaved in the editor. */
   function savePalette(palette: string[]): void {
@@ -102,7 +102,7 @@ export function PalettePickerScreen(): ReactElement {
           />
         )}
         {photo ? (
-          <PhotoStage key={photo.previewUri} photo={photo} colors={colors} onSample={setColor} />
+          <PhotoStage key={photoVersion} photo={photo} colors={colors} onSample={setColor} />
         ) : (
           <PhotoPrompt {...photoState} colors={colors} />
         )}

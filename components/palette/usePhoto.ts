@@ -10,6 +10,8 @@ export interface PhotoState {
   /** Null until the user has answered the system prompt. */
   access: PhotoAccess | null;
   photo: PhotoSampler | null;
+  /** Increases with each picked photo, even if it is the same file. */
+  photoVersion: number;
   pickStatus: 'idle' | 'picking' | 'unreadable';
   pickPhoto(): Promise<void>;
 }
@@ -20,6 +22,7 @@ export function usePhoto(onPicked: (photo: PhotoSampler) => void): PhotoState {
   const { skia } = useGraphics().painter;
   const [access, setAccess] = useState<PhotoAccess | null>(null);
   const [photo, setPhoto] = useState<PhotoSampler | null>(null);
+  const [photoVersion, setPhotoVersion] = useState(0);
   const [pickStatus, setPickStatus] = useState<PhotoState['pickStatus']>('idle');
 
   useEffect(() => {
@@ -43,11 +46,12 @@ export function usePhoto(onPicked: (photo: PhotoSampler) => void): PhotoState {
       setPickStatus(sampler || result.status === 'cancelled' ? 'idle' : 'unreadable');
       if (!sampler) return;
       setPhoto(sampler);
+      setPhotoVersion((version) => version + 1);
       onPicked(sampler);
     } catch {
       setPickStatus('unreadable');
     }
   }
 
-  return { access, photo, pickStatus, pickPhoto };
+  return { access, photo, photoVersion, pickStatus, pickPhoto };
 }
