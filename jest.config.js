@@ -31,6 +31,7 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', 'unit/*.test.ts'),

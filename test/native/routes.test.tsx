@@ -11,9 +11,12 @@ import { DeviceProvider } from '@/stores/deviceContext';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { createStoredEntries } from '../support/storedEntries';
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => {
+  const libraryMock = jest.requireActual('react-native-keyboard-controller/jest');
+  // FlashList cannot take a class. Like the real component, a memo is an object.
+  const { memo } = jest.requireActual('react');
+  return { ...libraryMock, KeyboardAwareScrollView: memo(libraryMock.KeyboardAwareScrollView) };
+});
 
 // expo-router's test helpers install a Reanimated mock that lacks hooks which the app uses.
 jest.dontMock('react-native-reanimated');
