@@ -1,10 +1,10 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
-function createNodeProject(displayName, pattern) {
+function createNodeProject(directoryName) {
   return {
-    displayName,
+    displayName: directoryName,
     testEnvironment: 'node',
-    testMatch: [`<rootDir>/test/${pattern}`],
+    testMatch: [`<rootDir>/test/${directoryName}/*.test.ts`],
     moduleNameMapper,
     // Global lookups are slow inside Jest's sandbox, and PNG decoding makes millions.
     sandboxInjectedGlobals: ['Math'],
@@ -34,9 +34,8 @@ module.exports = {
   maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
-    createNodeProject('unit', 'unit/*.test.ts'),
-    createNodeProject('config', 'release/nativeConfig.test.ts'),
-    createNodeProject('bundles', 'release/bundles.test.ts'),
+    createNodeProject('unit'),
+    createNodeProject('release'),
     createNativeProject('ios'),
     createNativeProject('android'),
   ],

@@ -11,5 +11,9 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
+  projects: [
+    { name: 'flows', testIgnore: 'accessibility.spec.ts' },
+    { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
+  ],
   use: { launchOptions: LAUNCH_OPTIONS, viewport: PHONE_VIEWPORT, actionTimeout: 15_000 },
 });

@@ -150,7 +150,7 @@ test('spares are grouped by set and row', async ({ page }) => {
   await openFit(page, SIXTY, [OLIVE]);
   await selectTab(page, 'Spares, 13');
   await expectText(page, 'Function row, R1');
-  await expect(getByRole(page, 'img', '`, 1U, number row')).toBeVisible();
+  await expect(getByRole(page, 'img', 'Backtick, 1U, number row')).toBeVisible();
 });
 
 test('a tap finds the key under it after zooming and panning', async ({ page }) => {
