@@ -2,8 +2,8 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { startBuildServer } from './buildServer';
 
-/** Logged by Chromium's software GPU, or by libraries in the development build. */
-const THIRD_PARTY_MESSAGE = /GL Driver Message|props\.pointerEvents is deprecated/;
+/** Logged by Chromium's software GPU. */
+const THIRD_PARTY_MESSAGE = /GL Driver Message/;
 
 /** Runs against the exported build, and fails on any console error or warning. */
 export const test = baseTest.extend({
