@@ -7,12 +7,10 @@ import { DEFAULT_VIEWPORT, panViewport, zoomViewport } from '@/services/plate/vi
 import type { Point } from '@/types/geometry';
 import type { PlateDrawing } from '@/types/plate';
 
-import { PlateFrame } from './PlateFrame';
+import { MIN_ASPECT_RATIO, PlateFrame } from './PlateFrame';
 import { ZoomableKeys, type ZoomableKeysProps } from './ZoomableKeys';
 
 const BUTTON_ZOOM = 2.2;
-/** Keeps a narrow adjusted board from filling the screen. */
-const MIN_ASPECT_RATIO = 2.4;
 
 interface LivePlateProps extends Pick<
   ZoomableKeysProps,
@@ -45,9 +43,6 @@ export function LivePlate({
     [requestedViewport, bounds],
   );
   const isZoomed = viewport.zoom > 1;
-  const aspectRatio = hasFixedHeight
-    ? MIN_ASPECT_RATIO
-    : Math.max(bounds.width / bounds.height, MIN_ASPECT_RATIO);
 
   function toggleZoom(): void {
     setViewport(
@@ -59,7 +54,7 @@ export function LivePlate({
 
   return (
     <Column>
-      <PlateFrame drawing={drawing} aspectRatio={aspectRatio}>
+      <PlateFrame drawing={drawing} aspectRatio={hasFixedHeight ? MIN_ASPECT_RATIO : undefined}>
         {(unitSize) => (
           <ZoomableKeys
             {...keysProps}

@@ -6,6 +6,9 @@ import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { PLATE_COLOR } from '@/services/plate/plateColors';
 import type { PlateDrawing } from '@/types/plate';
 
+/** Keeps a narrow adjusted board from filling the screen. */
+export const MIN_ASPECT_RATIO = 2.4;
+
 export interface PlateFrameProps {
   drawing: PlateDrawing;
   /** Fixes the frame's shape; the drawing is then centred in it. */
@@ -24,7 +27,7 @@ export function getPlateStyle({ colors }: Theme): ViewStyle {
 /** The graphite plate. It fills its parent's width and gives `children` the scale that fits. */
 export function PlateFrame({
   drawing: { bounds },
-  aspectRatio = bounds.width / bounds.height,
+  aspectRatio = Math.max(bounds.width / bounds.height, MIN_ASPECT_RATIO),
   children,
 }: PlateFrameProps): ReactElement {
   const styles = useStyles();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PaletteStrip } from '@/components/palette/PaletteStrip';
 import { useWindowClass } from '@/components/theme/useWindowClass';
@@ -53,7 +54,9 @@ export const OwnedSetCard = memo(function OwnedSetCard({
       set={set}
       nameButton={{ label: `Edit ${set.name}`, onPress: () => router.navigate(`/set/${set.id}`) }}
     >
-      <FittingCountTag set={set} keyboards={keyboards} />
+      <View style={styles.verdict}>
+        <FittingCountTag set={set} keyboards={keyboards} />
+      </View>
       {canReorder ? (
         <ReorderControls name={set.name} index={index} setCount={setCount}>
           {paletteStrip}
@@ -64,3 +67,5 @@ export const OwnedSetCard = memo(function OwnedSetCard({
     </SetCard>
   );
 });
+
+const styles = StyleSheet.create({ verdict: { maxWidth: '100%', paddingVertical: 8 } });
